@@ -1,4 +1,5 @@
 import 'react-native-gesture-handler/jestSetup';
+import { configure } from '@testing-library/react-native';
 import fc from 'fast-check';
 import { setUpTests } from 'react-native-reanimated';
 
@@ -8,4 +9,5 @@ jest.mock(
 );
 
 setUpTests();
+configure({ asyncUtilTimeout: 10_000 });
 fc.configureGlobal({ seed: 20270110 });

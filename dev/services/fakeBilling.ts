@@ -9,6 +9,7 @@ import { subscribeToEvent } from './previewEvents';
 import { getScenarioValue, setScenarioValue } from './scenario';
 
 const RESPONSE_DELAY_MS = 300;
+const TIMEOUT_MS = 3000;
 const TRIAL_DAY_COUNT = 7;
 
 export function getSimulatedEntitlement(): Entitlement {
@@ -27,12 +28,11 @@ function isEligibleForTrial(): boolean {
   return getScenarioValue('subscription') === 'none';
 }
 
-/** Never settles when the scenario is a timeout. */
-function waitForStore(): Promise<void> {
-  return new Promise(resolve => {
-    if (getScenarioValue('storeResponse') !== 'timeout')
-      setTimeout(resolve, RESPONSE_DELAY_MS);
-  });
+async function waitForStore(): Promise<void> {
+  const isTimeout = getScenarioValue('storeResponse') === 'timeout';
+  const delayMs = isTimeout ? TIMEOUT_MS : RESPONSE_DELAY_MS;
+  await new Promise(resolve => setTimeout(resolve, delayMs));
+  if (isTimeout) throw new BillingError('unreachable');
 }
 
 export const fakeBilling: Billing = {

@@ -19,6 +19,8 @@ export const lightColors = {
   inverseSurface: '#242D3B',
   inverseOnSurface: '#EEF1F6',
   inversePrimary: '#A9C9F6',
+  selectedSegment: '#FFFFFF',
+  scrim: '#0E1219',
 } as const;
 
 export type ColorName = keyof typeof lightColors;
@@ -45,4 +47,29 @@ export const darkColors: Palette = {
   inverseSurface: '#EAEEF5',
   inverseOnSurface: '#1F2733',
   inversePrimary: '#2C5A9B',
+  selectedSegment: '#233B5C',
+  scrim: '#000000',
 };
+
+export type Tone =
+  'neutral' | 'primary' | 'success' | 'warning' | 'error' | 'inverse';
+
+/** Each pair has a text contrast of at least 4.5:1 in both palettes. */
+export const TONE_COLORS: Record<
+  Tone,
+  { foreground: ColorName; container: ColorName }
+> = {
+  neutral: { foreground: 'onSurfaceVariant', container: 'surfaceVariant' },
+  primary: { foreground: 'onPrimaryContainer', container: 'primaryContainer' },
+  success: { foreground: 'success', container: 'successContainer' },
+  warning: { foreground: 'warning', container: 'warningContainer' },
+  error: { foreground: 'error', container: 'errorContainer' },
+  inverse: { foreground: 'inverseOnSurface', container: 'inverseSurface' },
+};
+
+/** The app icon has the same colours in both appearances. */
+export const logoColors = {
+  background: lightColors.primary,
+  checkMark: lightColors.onPrimary,
+  lines: lightColors.inversePrimary,
+} as const;

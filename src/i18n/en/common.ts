@@ -1,1 +1,26 @@
-export const common = {} as const;
+export const common = {
+  appName: 'Checkline',
+  back: 'Back',
+  cancel: 'Cancel',
+  close: 'Close',
+  dismiss: 'Dismiss',
+  done: 'Done',
+  save: 'Save',
+  undo: 'Undo',
+  retry: 'Try again',
+  loading: 'Loading',
+  clearField: 'Clear “{{label}}”',
+  decrease: 'Decrease {{label}}',
+  increase: 'Increase {{label}}',
+  tabs: { Views: 'Views', Capture: 'Capture', Settings: 'Settings' },
+  picker: {
+    search: 'Search',
+    noMatches: 'Nothing matches. Try other words.',
+    useTypedValue: 'Use “{{value}}”',
+  },
+  calendar: { previousMonth: 'Previous month', nextMonth: 'Next month' },
+  crash: {
+    title: 'Something went wrong',
+    message: 'Checkline couldn’t show this screen. Your notes are safe.',
+  },
+} as const;

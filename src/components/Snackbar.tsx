@@ -1,0 +1,74 @@
+import { View } from 'react-native';
+import { radius, shadows, sizes, spacing } from '../theme/metrics';
+import { createStyleHook } from '../theme/usePalette';
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+import { Touchable } from './Touchable';
+import { useAnnouncement } from './useAnnouncement';
+import { useTranslation } from 'react-i18next';
+
+interface SnackbarProps {
+  message: string;
+  actions?: readonly { label: string; onPress: () => void }[];
+  onDismiss: () => void;
+}
+
+export function Snackbar({ message, actions = [], onDismiss }: SnackbarProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  useAnnouncement(message);
+  return (
+    <View style={styles.bar}>
+      <AppText
+        role="status"
+        variant="secondary"
+        color="inverseOnSurface"
+        style={styles.message}
+      >
+        {message}
+      </AppText>
+      <View style={styles.actions}>
+        {actions.map(action => (
+          <Touchable
+            key={action.label}
+            onPress={action.onPress}
+            style={styles.action}
+          >
+            <AppText variant="bodyStrong" color="inversePrimary">
+              {action.label}
+            </AppText>
+          </Touchable>
+        ))}
+        <IconButton
+          icon="close"
+          label={t('common.dismiss')}
+          color="inverseOnSurface"
+          size={18}
+          onPress={onDismiss}
+        />
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStyleHook(colors => ({
+  bar: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    minHeight: sizes.button,
+    paddingLeft: 18,
+    borderRadius: radius.tile,
+    backgroundColor: colors.inverseSurface,
+    boxShadow: shadows.floating,
+  },
+  message: { flexGrow: 1, flexBasis: 160, paddingVertical: 15 },
+  actions: { flexDirection: 'row', alignItems: 'center' },
+  action: {
+    minHeight: sizes.touchTarget,
+    justifyContent: 'center',
+    paddingLeft: spacing.md,
+    paddingRight: spacing.xs,
+  },
+}));

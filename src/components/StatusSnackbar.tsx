@@ -1,0 +1,3 @@
+export function StatusSnackbar() {
+  return null;
+}

@@ -11,16 +11,40 @@ export const FILE_ERROR_CODES = [
   'io_error',
 ] as const;
 
-export type VaultErrorCode = (typeof FILE_ERROR_CODES)[number];
+export type VaultErrorCode =
+  | (typeof FILE_ERROR_CODES)[number]
+  | 'vault_unreachable'
+  | 'task_changed'
+  | 'undo_conflict'
+  | 'undo_expired'
+  | 'note_too_large'
+  | 'line_too_long'
+  | 'directory_too_deep'
+  | 'directory_not_found'
+  | 'settings_invalid'
+  | 'settings_missing'
+  | 'settings_too_new'
+  | 'settings_path_invalid';
 
-export class VaultError extends Error {
+/** The serializable part of a `VaultError`. */
+export interface VaultProblem {
+  code: VaultErrorCode;
+  path: string;
+  /** For an invalid settings file, the key whose value is invalid. */
+  key?: string;
+}
+
+export class VaultError extends Error implements VaultProblem {
+  readonly key?: string;
+
   constructor(
     readonly code: VaultErrorCode,
     readonly path: string,
-    options?: { cause: unknown },
+    options?: { cause?: unknown; key?: string },
   ) {
     super(`${code}: path "${path}"`, options);
     this.name = 'VaultError';
+    this.key = options?.key;
   }
 }
 
@@ -30,4 +54,13 @@ export function toVaultError(error: unknown, path: string): VaultError {
   const reportedCode = (error as { code?: unknown } | null)?.code;
   const code = FILE_ERROR_CODES.find(known => known === reportedCode);
   return new VaultError(code ?? 'io_error', path, { cause: error });
+}
+
+export function toVaultProblem(error: unknown, path: string): VaultProblem {
+  const { code, path: errorPath, key } = toVaultError(error, path);
+  return { code, path: errorPath, key };
+}
+
+export function hasErrorCode(error: unknown, code: VaultErrorCode): boolean {
+  return error instanceof VaultError && error.code === code;
 }

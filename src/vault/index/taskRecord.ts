@@ -1,0 +1,69 @@
+import type { Task } from '../../core/tasks/types';
+
+/**
+ * A task as a JSON array. Without property names and the note's path, the index
+ * is a third of the size, and reading it is the main cost of a launch.
+ */
+export type TaskRecord = ReturnType<typeof encodeTask>;
+
+const EMPTY_LIST: readonly never[] = [];
+
+export function encodeTask(task: Task) {
+  return [
+    task.line,
+    task.heading,
+    task.rawLine,
+    task.lineHash,
+    task.text,
+    task.status,
+    task.statusName,
+    task.statusType,
+    task.due,
+    task.scheduled,
+    task.start,
+    task.created,
+    task.done,
+    task.cancelled,
+    task.priority,
+    task.recurrence,
+    task.format,
+    task.link,
+    task.dependencyId,
+    task.isSubItem,
+    task.tags.length > 0 ? task.tags : null,
+    task.dependsOn.length > 0 ? task.dependsOn : null,
+    task.invalidDateFields.length > 0 ? task.invalidDateFields : null,
+    task.id,
+  ] as const;
+}
+
+// Array destructuring runs the iterator protocol, which is slow without a JIT.
+export function decodeTask(path: string, record: TaskRecord): Task {
+  return {
+    id: record[23],
+    path,
+    line: record[0],
+    heading: record[1],
+    rawLine: record[2],
+    lineHash: record[3],
+    text: record[4],
+    status: record[5],
+    statusName: record[6],
+    statusType: record[7],
+    due: record[8],
+    scheduled: record[9],
+    start: record[10],
+    created: record[11],
+    done: record[12],
+    cancelled: record[13],
+    priority: record[14],
+    recurrence: record[15],
+    format: record[16],
+    link: record[17],
+    dependencyId: record[18],
+    isSubItem: record[19],
+    tags: record[20] ?? EMPTY_LIST,
+    dependsOn: record[21] ?? EMPTY_LIST,
+    invalidDateFields: record[22] ?? EMPTY_LIST,
+  };
+}

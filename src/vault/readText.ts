@@ -1,0 +1,40 @@
+import { getBaseName, getParentPath, getPlaceholderName } from './paths';
+import { hasErrorCode, VaultError } from './VaultError';
+import type { DirectoryEntry, VaultFs } from './VaultFs';
+
+export async function readText(fs: VaultFs, path: string): Promise<string> {
+  const content = await fs.readFile(path);
+  // UTF-16 without a byte order mark decodes as UTF-8 with NUL characters.
+  if (content.includes('\0')) throw new VaultError('invalid_encoding', path);
+  return content;
+}
+
+export async function listDirectoryIfExists(
+  fs: VaultFs,
+  path: string,
+): Promise<DirectoryEntry[]> {
+  try {
+    return await fs.listDirectory(path);
+  } catch (error) {
+    if (path !== '' && hasErrorCode(error, 'not_found')) return [];
+    throw error;
+  }
+}
+
+/** Rejects with `not_downloaded` if only an iCloud placeholder exists. */
+export async function readTextIfExists(
+  fs: VaultFs,
+  path: string,
+): Promise<string | null> {
+  try {
+    return await readText(fs, path);
+  } catch (error) {
+    if (!hasErrorCode(error, 'not_found')) throw error;
+  }
+  const placeholderName = getPlaceholderName(getBaseName(path));
+  const siblings = await listDirectoryIfExists(fs, getParentPath(path));
+  if (siblings.some(entry => entry.name === placeholderName)) {
+    throw new VaultError('not_downloaded', path);
+  }
+  return null;
+}

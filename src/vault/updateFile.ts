@@ -1,0 +1,69 @@
+import { assertVaultPath } from './paths';
+import { readTextIfExists } from './readText';
+import { hasErrorCode } from './VaultError';
+import type { Vault } from './VaultFs';
+
+const MAX_ATTEMPT_COUNT = 4;
+
+const pendingUpdates = new WeakMap<
+  Vault['fs'],
+  Map<string, Promise<unknown>>
+>();
+
+export interface FileUpdate<Change extends { content: string }> {
+  /** `content` is `null` if the file is missing. Throw to refuse the update. */
+  computeChange(content: string | null): Change | Promise<Change>;
+  /** Runs before each write attempt; a rejection prevents the write. */
+  beforeWrite?(change: Change, previousContent: string | null): Promise<void>;
+}
+
+/**
+ * Performs every write to the vault: read, compute, then replace or create.
+ * If another writer changes the file meanwhile, it starts again from the read.
+ * Updates of one path run in the order of the calls.
+ */
+export async function updateFile<Change extends { content: string }>(
+  vault: Vault,
+  path: string,
+  update: FileUpdate<Change>,
+): Promise<Change> {
+  assertVaultPath(path);
+  const updatesByPath =
+    pendingUpdates.get(vault.fs) ?? new Map<string, Promise<unknown>>();
+  pendingUpdates.set(vault.fs, updatesByPath);
+  const runUpdate = () => writeWithRetries(vault, path, update);
+  const result = (updatesByPath.get(path) ?? Promise.resolve()).then(
+    runUpdate,
+    runUpdate,
+  );
+  updatesByPath.set(path, result);
+  try {
+    return await result;
+  } finally {
+    if (updatesByPath.get(path) === result) updatesByPath.delete(path);
+  }
+}
+
+async function writeWithRetries<Change extends { content: string }>(
+  { fs }: Vault,
+  path: string,
+  update: FileUpdate<Change>,
+): Promise<Change> {
+  for (let attempt = 1; ; attempt++) {
+    const content = await readTextIfExists(fs, path);
+    const change = await update.computeChange(content);
+    if (change.content === content) return change;
+    await update.beforeWrite?.(change, content);
+    try {
+      await (content === null
+        ? fs.createFile(path, change.content)
+        : fs.replaceFile(path, content, change.content));
+      return change;
+    } catch (error) {
+      const isRace =
+        hasErrorCode(error, 'conflict') ||
+        hasErrorCode(error, 'already_exists');
+      if (!isRace || attempt === MAX_ATTEMPT_COUNT) throw error;
+    }
+  }
+}

@@ -1,4 +1,4 @@
-import { removeNoteExtension } from './paths';
+import { removeNoteExtension } from '../core/paths';
 
 /** An `obsidian://` URL that opens the note, at `heading` if given. */
 export function createNoteUrl(

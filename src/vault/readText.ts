@@ -1,4 +1,4 @@
-import { getBaseName, getParentPath, getPlaceholderName } from './paths';
+import { getBaseName, getParentPath, getPlaceholderName } from '../core/paths';
 import { hasErrorCode, VaultError } from './VaultError';
 import type { DirectoryEntry, VaultFs } from './VaultFs';
 

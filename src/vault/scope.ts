@@ -1,4 +1,4 @@
-import { getParentPath, isWithinDirectory } from './paths';
+import { getParentPath, isWithinDirectory } from '../core/paths';
 
 /**
  * The rule of the nearest listed ancestor decides whether a directory is in

@@ -1,6 +1,5 @@
-import { assertVaultPath } from './paths';
 import { readTextIfExists } from './readText';
-import { hasErrorCode } from './VaultError';
+import { hasErrorCode, VaultError } from './VaultError';
 import type { Vault } from './VaultFs';
 
 const MAX_ATTEMPT_COUNT = 4;
@@ -65,5 +64,15 @@ async function writeWithRetries<Change extends { content: string }>(
         hasErrorCode(error, 'already_exists');
       if (!isRace || attempt === MAX_ATTEMPT_COUNT) throw error;
     }
+  }
+}
+
+/** Throws `invalid_path` unless `path` names an entry inside the vault. */
+function assertVaultPath(path: string): void {
+  const hasInvalidSegment = path
+    .split('/')
+    .some(segment => ['', '.', '..'].includes(segment));
+  if (hasInvalidSegment || path.includes('\0')) {
+    throw new VaultError('invalid_path', path);
   }
 }

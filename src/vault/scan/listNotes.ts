@@ -1,10 +1,9 @@
+import { MAX_DIRECTORY_DEPTH } from '../../core/limits';
 import { mapConcurrently } from '../concurrency';
-import { hasNoteExtension, joinPath } from '../paths';
+import { hasNoteExtension, joinPath } from '../../core/paths';
 import { listDirectoryIfExists } from '../readText';
 import { toVaultProblem, VaultError, type VaultProblem } from '../VaultError';
 import type { DirectoryEntry, VaultFs } from '../VaultFs';
-
-export const MAX_DIRECTORY_DEPTH = 40;
 
 const PLACEHOLDER_NAME = /^\.(.+)\.icloud$/;
 /** Syncthing, then Dropbox, Nextcloud and Obsidian Sync. */

@@ -3,7 +3,7 @@ import {
   getParentPath,
   isWithinDirectory,
   joinPath,
-} from '../paths';
+} from '../../core/paths';
 import { getScopeState, isDirectoryInScope, type Scope } from '../scope';
 import type { VaultProblem } from '../VaultError';
 import type { VaultFs } from '../VaultFs';

@@ -1,7 +1,7 @@
 import * as z from 'zod/mini';
 import type { TaskFormat, TasksPluginOptions } from '../../core/tasks/types';
 import { parseJson } from '../json';
-import { normalizePath } from '../paths';
+import { normalizePath } from '../../core/paths';
 import { readTextIfExists } from '../readText';
 import type { VaultFs } from '../VaultFs';
 

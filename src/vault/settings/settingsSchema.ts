@@ -3,7 +3,7 @@ import type { CaptureSettings } from '../../core/capture/types';
 import type { TaskFormat } from '../../core/tasks/types';
 import { CONDITION_OPERATORS, type View } from '../../core/views/types';
 import { parseJson } from '../json';
-import { normalizePath } from '../paths';
+import { normalizePath } from '../../core/paths';
 import type { Scope } from '../scope';
 import { VaultError } from '../VaultError';
 

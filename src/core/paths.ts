@@ -1,5 +1,3 @@
-import { VaultError } from './VaultError';
-
 const NOTE_EXTENSION = /\.md$/i;
 
 export function joinPath(directory: string, name: string): string {
@@ -48,14 +46,4 @@ export function normalizePath(typedPath: string): string | null {
   const isExternal =
     segments.includes('..') || /^\s*(~|[a-z]:)[/\\]/i.test(typedPath);
   return isExternal ? null : segments.join('/');
-}
-
-/** Throws `invalid_path` unless `path` names an entry inside the vault. */
-export function assertVaultPath(path: string): void {
-  const hasInvalidSegment = path
-    .split('/')
-    .some(segment => ['', '.', '..'].includes(segment));
-  if (hasInvalidSegment || path.includes('\0')) {
-    throw new VaultError('invalid_path', path);
-  }
 }

@@ -1,0 +1,2 @@
+export { applyTaskAction } from './tasks/applyTaskAction';
+export { parseNote } from './tasks/parseNote';

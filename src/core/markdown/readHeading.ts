@@ -1,0 +1,41 @@
+import type { HeadingBlock } from './types';
+
+const ATX_HEADING_PATTERN = /^ {0,3}(#{1,6})(?:\s|$)/;
+const CLOSING_SEQUENCE_PATTERN = /(?:^|\s)#+$/;
+const UNDERLINE_PATTERN = /^ {0,3}(?:=+|-{2,})\s*$/;
+
+/** Reads a heading in the form `## Text`. */
+export function readAtxHeading(
+  line: string,
+  lineIndex: number,
+): HeadingBlock | null {
+  const marker = ATX_HEADING_PATTERN.exec(line)?.[1];
+  if (!marker) return null;
+  const text = line.trim().slice(marker.length);
+  return {
+    kind: 'heading',
+    lineIndex,
+    endLineIndex: lineIndex + 1,
+    level: marker.length,
+    text: (text.endsWith('#')
+      ? text.replace(CLOSING_SEQUENCE_PATTERN, '')
+      : text
+    ).trim(),
+  };
+}
+
+/** Reads a heading whose text is the line above the underline at `lineIndex`. */
+export function readSetextHeading(
+  lines: readonly string[],
+  lineIndex: number,
+): HeadingBlock | null {
+  const underline = lines[lineIndex] ?? '';
+  if (!UNDERLINE_PATTERN.test(underline)) return null;
+  return {
+    kind: 'heading',
+    lineIndex: lineIndex - 1,
+    endLineIndex: lineIndex + 1,
+    level: underline.includes('=') ? 1 : 2,
+    text: (lines[lineIndex - 1] ?? '').trim(),
+  };
+}

@@ -1,0 +1,72 @@
+import { isValidIsoDate } from '../dates/isoDate';
+import type { IsoDate } from '../dates/types';
+import { assertWithinLimit } from '../limits';
+import { splitLines } from '../markdown/lines';
+import { scanBlocks } from '../markdown/scanBlocks';
+import type { ChecklistItemBlock } from '../markdown/types';
+import { editTaskLine, type TaskActionWarning } from './editTaskLine';
+import { type NoteEdit, replaceLine } from './noteEdit';
+import { formatTaskLine, parseTaskLine } from './taskLine';
+import type { Task, TaskAction, TaskContext } from './types';
+
+/** What an action needs to find a task in its note. */
+export type TaskReference = Pick<Task, 'path' | 'line' | 'rawLine'>;
+
+export type TaskActionErrorCode = 'task_changed' | 'invalid_date';
+
+export type TaskActionResult =
+  | {
+      ok: true;
+      content: string;
+      /** Null if the task already was as the action asks. */
+      edit: NoteEdit | null;
+      nextOccurrenceDate: IsoDate | null;
+      warning: TaskActionWarning | null;
+    }
+  | { ok: false; errorCode: TaskActionErrorCode };
+
+/**
+ * The unchanged task at its line index, else the only task line with its text.
+ * Comparing the text is the `lineHash` check without the risk of a collision.
+ */
+function findChecklistItem(
+  content: string,
+  task: TaskReference,
+): ChecklistItemBlock | undefined {
+  const lines = splitLines(content);
+  const items = scanBlocks(lines)
+    .filter(block => block.kind === 'checklist_item')
+    .filter(item => lines[item.lineIndex] === task.rawLine);
+  return items.length === 1
+    ? items[0]
+    : items.find(item => item.lineIndex === task.line);
+}
+
+/** @throws LimitError if the edited note could not be parsed again. */
+export function applyTaskAction(
+  content: string,
+  task: TaskReference,
+  action: TaskAction,
+  context: TaskContext,
+): TaskActionResult {
+  assertWithinLimit('note_size', task.path, content.length);
+  if ('date' in action && !isValidIsoDate(action.date))
+    return { ok: false, errorCode: 'invalid_date' };
+  const item = findChecklistItem(content, task);
+  if (!item) return { ok: false, errorCode: 'task_changed' };
+
+  const {
+    lines,
+    nextOccurrenceDate = null,
+    warning = null,
+  } = editTaskLine(parseTaskLine(task.rawLine, item), action, context);
+  const newLines = lines.map(formatTaskLine);
+  for (const { length } of newLines)
+    assertWithinLimit('line_length', task.path, length);
+  const isUnchanged = newLines.length === 1 && newLines[0] === task.rawLine;
+  const result = isUnchanged
+    ? { content, edit: null }
+    : replaceLine(content, item.lineIndex, newLines);
+  assertWithinLimit('note_size', task.path, result.content.length);
+  return { ok: true, ...result, nextOccurrenceDate, warning };
+}

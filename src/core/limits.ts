@@ -1,34 +1,32 @@
-export const LIMITS = {
-  /** Bytes in a note. */
-  note_size: 5_000_000,
-  /** UTF-16 code units in a task line. Other lines have no limit. */
-  line_length: 10_000,
-  /** Directory levels below the vault's root. */
-  directory_depth: 64,
-} as const;
-
-export type LimitName = keyof typeof LIMITS;
+/** In bytes. */
+export const MAX_NOTE_SIZE = 5 * 1024 * 1024;
+/** In UTF-16 code units. It applies to task lines only, not to embedded data. */
+export const MAX_LINE_LENGTH = 10_000;
+export const MAX_DIRECTORY_DEPTH = 40;
 
 export class LimitError extends Error {
-  readonly maximum: number;
-
   constructor(
-    readonly limitName: LimitName,
+    readonly code: 'note_too_large' | 'line_too_long',
     readonly path: string,
-    actual: number,
+    actualLength: number,
+    maxLength: number,
   ) {
     super(
-      `${limitName} of path "${path}" is ${actual}; the maximum is ${LIMITS[limitName]}`,
+      `${code}: length ${actualLength} exceeds ${maxLength} in path "${path}"`,
     );
     this.name = 'LimitError';
-    this.maximum = LIMITS[limitName];
   }
 }
 
-export function assertWithinLimit(
-  limitName: LimitName,
-  path: string,
-  actual: number,
-): void {
-  if (actual > LIMITS[limitName]) throw new LimitError(limitName, path, actual);
+/** A note has at least as many bytes as `content` has code units. */
+export function assertNoteSize(path: string, content: string): void {
+  if (content.length > MAX_NOTE_SIZE) {
+    throw new LimitError('note_too_large', path, content.length, MAX_NOTE_SIZE);
+  }
+}
+
+export function assertLineLength(path: string, line: string): void {
+  if (line.length > MAX_LINE_LENGTH) {
+    throw new LimitError('line_too_long', path, line.length, MAX_LINE_LENGTH);
+  }
 }

@@ -17,8 +17,8 @@ type DatedTask = Pick<Task, 'due' | 'scheduled' | 'status'>;
 
 const PRIORITY_TONES: Record<Priority, PriorityTone> = {
   highest: 'error',
-  high: 'error',
-  medium: 'warning',
+  high: 'warning',
+  medium: 'primary',
   none: 'neutral',
   low: 'neutral',
   lowest: 'neutral',

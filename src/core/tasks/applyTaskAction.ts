@@ -1,6 +1,6 @@
 import { isValidIsoDate } from '../dates/isoDate';
 import type { IsoDate } from '../dates/types';
-import { assertWithinLimit } from '../limits';
+import { assertLineLength, assertNoteSize } from '../limits';
 import { splitLines } from '../markdown/lines';
 import { scanBlocks } from '../markdown/scanBlocks';
 import type { ChecklistItemBlock } from '../markdown/types';
@@ -49,7 +49,7 @@ export function applyTaskAction(
   action: TaskAction,
   context: TaskContext,
 ): TaskActionResult {
-  assertWithinLimit('note_size', task.path, content.length);
+  assertNoteSize(task.path, content);
   if ('date' in action && !isValidIsoDate(action.date))
     return { ok: false, errorCode: 'invalid_date' };
   const item = findChecklistItem(content, task);
@@ -61,12 +61,11 @@ export function applyTaskAction(
     warning = null,
   } = editTaskLine(parseTaskLine(task.rawLine, item), action, context);
   const newLines = lines.map(formatTaskLine);
-  for (const { length } of newLines)
-    assertWithinLimit('line_length', task.path, length);
+  for (const newLine of newLines) assertLineLength(task.path, newLine);
   const isUnchanged = newLines.length === 1 && newLines[0] === task.rawLine;
   const result = isUnchanged
     ? { content, edit: null }
     : replaceLine(content, item.lineIndex, newLines);
-  assertWithinLimit('note_size', task.path, result.content.length);
+  assertNoteSize(task.path, result.content);
   return { ok: true, ...result, nextOccurrenceDate, warning };
 }

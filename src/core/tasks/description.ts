@@ -2,6 +2,7 @@ import { splitTrailingTags } from './tags';
 import type { TaskLine } from './taskLine';
 
 const CLOSING_PUNCTUATION_PATTERN = /^[.,;:!?)]/;
+const IRREGULAR_TAG_SPACING_PATTERN = /\s #|[^\S ]#/;
 
 function joinText(left: string, right: string): string {
   const text = right.trim();
@@ -41,7 +42,7 @@ export function getDescription(
   }
   text = joinText(text, body.slice(bodyIndex));
   if (globalFilter) text = removeWholeWord(text, globalFilter);
-  if (!text.includes('  #')) return text;
+  if (!IRREGULAR_TAG_SPACING_PATTERN.test(text)) return text;
   const { leadingText, trailingTags } = splitTrailingTags(text);
   return joinText(leadingText, trailingTags.join(' '));
 }

@@ -31,6 +31,11 @@ export const FIELD_SYNTAX: Record<FieldName, FieldSyntax> = {
   done: { emoji: ['✅'], dataviewKey: 'completion' },
 };
 
+/** Every emoji that starts a field. */
+export const FIELD_EMOJI = Object.values(FIELD_SYNTAX).flatMap(
+  ({ emoji }) => emoji,
+);
+
 /** One field as it is written in a line. The priority `none` has no field. */
 export function formatField(
   name: FieldName,

@@ -1,6 +1,11 @@
 import type { InlineSpan } from '../markdown/inlineSpans';
 import { findRecurrenceText } from '../recurrence/parseRecurrence';
-import { FIELD_SYNTAX, type FieldName, PRIORITY_EMOJI } from './fieldSyntax';
+import {
+  FIELD_EMOJI,
+  FIELD_SYNTAX,
+  type FieldName,
+  PRIORITY_EMOJI,
+} from './fieldSyntax';
 import type { TaskFormat } from './types';
 
 export interface TaskField {
@@ -74,7 +79,7 @@ for (const [priority, marker] of Object.entries(PRIORITY_EMOJI)) {
 }
 
 const MARKER_PATTERN = new RegExp(
-  String.raw`${[...EMOJI_READERS.keys()].join('|')}|[[(]\s*([A-Za-z]+)::`,
+  String.raw`${FIELD_EMOJI.join('|')}|[[(]\s*([A-Za-z]+)::`,
   'g',
 );
 

@@ -1,0 +1,41 @@
+import type { Task, TaskContext } from '../tasks/types';
+import type { CompiledView } from './CompiledView';
+import { compileView } from './compileView';
+import { addDependencies, createDependencyIndex } from './dependencies';
+import { groupTasks, sortTasks } from './orderTasks';
+import type { TaskGroup, View, ViewMatches, ViewResult } from './types';
+
+export function getDistinctTasks(groups: readonly TaskGroup[]): Task[] {
+  return [...new Set(groups.flatMap(group => group.tasks))];
+}
+
+/** Sorts, limits and groups tasks that passed `compiledView.filter`, given in any order. */
+export function arrangeTasks(
+  { sortKeys, groupers, limit, groupLimit }: CompiledView,
+  matchingTasks: readonly Task[],
+): ViewMatches {
+  const tasks = sortTasks(matchingTasks, sortKeys, limit ?? Infinity);
+  const groups = groupTasks(tasks, groupers);
+  if (groupLimit === null) return { taskCount: tasks.length, groups };
+  const limitedGroups = groups
+    .map(group => ({ ...group, tasks: group.tasks.slice(0, groupLimit) }))
+    .filter(group => group.tasks.length > 0);
+  return {
+    taskCount: getDistinctTasks(limitedGroups).length,
+    groups: limitedGroups,
+  };
+}
+
+export function evaluateView(
+  view: View,
+  tasks: readonly Task[],
+  context: TaskContext,
+): ViewResult {
+  const result = compileView(view, context);
+  if (!result.ok) return result;
+  const { filter, needsDependencies } = result.compiledView;
+  const dependencies = createDependencyIndex();
+  if (needsDependencies) addDependencies(dependencies, tasks);
+  const matchingTasks = tasks.filter(task => filter(task, dependencies));
+  return { ok: true, ...arrangeTasks(result.compiledView, matchingTasks) };
+}

@@ -1,0 +1,33 @@
+import { removeNoteExtension } from '../paths';
+import type { Task, TaskContext } from '../tasks/types';
+import { foldText } from './collation';
+import { sortTasks } from './orderTasks';
+import { createDefaultSortKeys } from './sortKeys';
+
+export type SearchIndex = readonly { task: Task; foldedText: string }[];
+
+/** Does the sorting and text folding once, so that a keystroke only filters. */
+export function createSearchIndex(
+  tasks: readonly Task[],
+  context: TaskContext,
+): SearchIndex {
+  return sortTasks(tasks, createDefaultSortKeys(context)).map(task => ({
+    task,
+    foldedText: foldText(
+      `${task.text}\n${task.heading ?? ''}\n${removeNoteExtension(task.path)}`,
+    ),
+  }));
+}
+
+/** Returns the tasks whose text, heading or path contain every word of `searchText`. */
+export function searchTasks(index: SearchIndex, searchText: string): Task[] {
+  const words = foldText(searchText).match(/\S+/g);
+  if (!words) return [];
+  return words
+    .reduce(
+      (entries, word) =>
+        entries.filter(entry => entry.foldedText.includes(word)),
+      index,
+    )
+    .map(entry => entry.task);
+}

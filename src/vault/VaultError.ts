@@ -1,3 +1,5 @@
+import { LimitError } from '../core/limits';
+
 /** Codes that `VaultFs` adapters, including native ones, reject with. */
 export const FILE_ERROR_CODES = [
   'not_found',
@@ -14,7 +16,10 @@ export const FILE_ERROR_CODES = [
 export type VaultErrorCode =
   | (typeof FILE_ERROR_CODES)[number]
   | 'vault_unreachable'
+  | 'no_notes_app'
+  | 'pasted_text_invalid'
   | 'task_changed'
+  | 'invalid_date'
   | 'undo_conflict'
   | 'undo_expired'
   | 'note_too_large'
@@ -51,6 +56,7 @@ export class VaultError extends Error implements VaultProblem {
 /** Converts a thrown value. A `code` property that is a file error code is kept. */
 export function toVaultError(error: unknown, path: string): VaultError {
   if (error instanceof VaultError) return error;
+  if (error instanceof LimitError) return new VaultError(error.code, path);
   const reportedCode = (error as { code?: unknown } | null)?.code;
   const code = FILE_ERROR_CODES.find(known => known === reportedCode);
   return new VaultError(code ?? 'io_error', path, { cause: error });

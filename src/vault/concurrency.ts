@@ -29,3 +29,19 @@ export async function mapConcurrently<Item, Result>(
   await Promise.all(Array.from({ length: workerCount }, runWorker));
   return results;
 }
+
+/**
+ * A serial queue for an idempotent operation: calls that arrive while one is
+ * waiting for its turn share that one.
+ */
+export function createCoalescingQueue() {
+  const enqueueOperation = createSerialQueue();
+  let waitingResult: Promise<void> | null = null;
+  return function requestOperation(operation: () => Promise<void>) {
+    waitingResult ??= enqueueOperation(() => {
+      waitingResult = null;
+      return operation();
+    });
+    return waitingResult;
+  };
+}

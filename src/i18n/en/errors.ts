@@ -12,6 +12,7 @@ export const errors = {
   io_error: '“{{path}}” couldn’t be read or saved. Try again.',
   vault_unreachable: 'Your vault folder can’t be reached right now.',
   task_changed: 'Task changed — refresh',
+  invalid_date: 'That date doesn’t exist. Pick another one.',
   undo_conflict: 'Can’t undo: the task has been edited since.',
   undo_expired: 'It’s too late to undo that change.',
   note_too_large: '“{{path}}” is larger than the limit of {{maxNoteSize}} MB.',
@@ -27,9 +28,9 @@ export const errors = {
   settings_path_invalid:
     'The path in the setting “{{key}}” leads outside your vault.',
   invalidSettingsKey: 'The settings file has an invalid value for “{{key}}”.',
-  invalidSettingsText:
+  pasted_text_invalid:
     'The clipboard doesn’t hold Checkline settings. Copy them on your other device first.',
-  noNotesApp: 'No notes app opened “{{path}}”. Is Obsidian installed?',
+  no_notes_app: 'No notes app opened “{{path}}”. Is Obsidian installed?',
   unreadableRecurrence:
     'Done, but its repeat rule couldn’t be read, so no next task was added.',
   unknown: 'Something went wrong. Try again.',

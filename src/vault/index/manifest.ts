@@ -32,6 +32,7 @@ export function getIndexSignature(config: VaultConfig): string {
       INDEX_FORMAT_VERSION,
       config.vaultId,
       config.settings.globalFilter,
+      config.settings.defaultFormat,
       config.pluginOptions.customStatuses,
       config.pluginOptions.filenameDate,
     ]),

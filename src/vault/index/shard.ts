@@ -35,7 +35,7 @@ export interface Shard {
 }
 
 export function getShardIndex(path: string): number {
-  return parseInt(hashText(path).slice(-5), 36) % SHARD_COUNT;
+  return parseInt(hashText(path), 36) % SHARD_COUNT;
 }
 
 export function getShardKey(shardIndex: number): string {

@@ -33,14 +33,13 @@ export function encodeTask(task: Task) {
     task.tags.length > 0 ? task.tags : null,
     task.dependsOn.length > 0 ? task.dependsOn : null,
     task.invalidDateFields.length > 0 ? task.invalidDateFields : null,
-    task.id,
   ] as const;
 }
 
 // Array destructuring runs the iterator protocol, which is slow without a JIT.
 export function decodeTask(path: string, record: TaskRecord): Task {
   return {
-    id: record[23],
+    id: `${path}:${record[0]}:${record[3]}`,
     path,
     line: record[0],
     heading: record[1],

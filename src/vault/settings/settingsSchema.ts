@@ -127,7 +127,7 @@ const settingsSchema = z.looseObject({
     createKeywordSchema(['emoji', 'dataview']),
     'emoji',
   ),
-  capture: withDefault(captureSchema, DEFAULT_CAPTURE_SETTINGS),
+  capture: withDefault(captureSchema, { ...DEFAULT_CAPTURE_SETTINGS }),
   views: convert(withDefault(z.array(viewSchema), []), assignUniqueIds),
 });
 

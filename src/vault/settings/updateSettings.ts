@@ -10,6 +10,11 @@ import {
   validateSettings,
   type VaultSettings,
 } from './settingsSchema';
+import {
+  readSettingsFile,
+  refreshConfig,
+  type VaultConfig,
+} from './vaultConfig';
 
 /**
  * Applies `applyChange` to the file's current settings, so that changes from
@@ -33,6 +38,25 @@ export async function updateSettings(
       }
     },
   });
+}
+
+/**
+ * The first save on this device. If the file exists but is unusable, it stays as
+ * it is and the settings apply to this device until the file is usable.
+ */
+export async function setUpSettings(
+  environment: VaultEnvironment,
+  baseSettings: VaultSettings,
+  applyChange: (settings: VaultSettings) => VaultSettings,
+): Promise<VaultConfig | null> {
+  const { problem } = await readSettingsFile(environment.vault.fs);
+  if (problem === null || problem.code === 'settings_missing') {
+    await updateSettings(environment.vault, baseSettings, applyChange);
+  }
+  return refreshConfig(
+    environment,
+    validateSettings(applyChange(baseSettings)),
+  );
 }
 
 export function canRestoreSettings({ code }: VaultProblem): boolean {

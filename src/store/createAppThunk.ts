@@ -35,7 +35,7 @@ type PayloadCreator<Result, Argument> = (
   api: ThunkApi,
 ) => Result | Promise<Result>;
 
-function serializeError(error: unknown): ThunkError {
+export function serializeError(error: unknown): ThunkError {
   const { code, path, key } = (error ?? {}) as Partial<ThunkError>;
   return { message: formatErrorMessage(error), code, path, key };
 }

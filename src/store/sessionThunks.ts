@@ -1,4 +1,4 @@
-import { restoreCaptureDraft } from './captureSlice';
+import { restoreCaptureDraft } from './captureDraftThunks';
 import { createAppThunk, createNotifyingThunk } from './createAppThunk';
 import { restoreDevicePrefs } from './devicePrefsSlice';
 import { refreshEntitlement, startBilling } from './entitlementSlice';
@@ -28,7 +28,7 @@ export const enterForeground = createAppThunk(
   },
 );
 
-/** Refreshes if midnight has passed or a new time zone has another date. */
+/** Refreshes if midnight has passed or the time zone has changed. */
 export const checkDate = createAppThunk(
   'session/checkDate',
   async (_: void, api) => {

@@ -5,14 +5,16 @@ import { Divider } from './Divider';
 
 interface ListCardProps {
   children: ReactNode;
+  /** Without side padding, for rows inside a sheet. */
+  isFlush?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
 /** A card with a divider between its direct children. */
-export function ListCard({ children, style }: ListCardProps) {
+export function ListCard({ children, isFlush = false, style }: ListCardProps) {
   const rows = Children.toArray(children).filter(isValidElement);
   return (
-    <Card style={[styles.card, style]}>
+    <Card style={[styles.card, isFlush && styles.flush, style]}>
       {rows.map((row, index) => (
         <Fragment key={row.key}>
           {index > 0 && <Divider />}
@@ -23,4 +25,7 @@ export function ListCard({ children, style }: ListCardProps) {
   );
 }
 
-const styles = StyleSheet.create({ card: { paddingVertical: 0 } });
+const styles = StyleSheet.create({
+  card: { paddingVertical: 0 },
+  flush: { paddingHorizontal: 0 },
+});

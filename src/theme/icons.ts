@@ -22,6 +22,7 @@ import Code from 'lucide-react-native/icons/code';
 import Copy from 'lucide-react-native/icons/copy';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import Download from 'lucide-react-native/icons/download';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import FileText from 'lucide-react-native/icons/file-text';
 import Files from 'lucide-react-native/icons/files';
 import Flag from 'lucide-react-native/icons/flag';
@@ -97,6 +98,7 @@ export const ICONS = {
   lock: Lock,
   mail: Mail,
   minus: Minus,
+  more: Ellipsis,
   nextWeek: CalendarArrowUp,
   note: FileText,
   notes: Files,

@@ -40,8 +40,6 @@ export function Sheet({ isOpen, onHidden, ...panelProps }: SheetProps) {
       backdropTransitionOutTiming={durations.short}
       deviceWidth={width}
       deviceHeight={height}
-      navigationBarTranslucent
-      statusBarTranslucent
       supportedOrientations={['portrait', 'landscape']}
       onBackButtonPress={panelProps.onClose}
       onBackdropPress={panelProps.onClose}

@@ -19,6 +19,18 @@ export const common = {
     useTypedValue: 'Use “{{value}}”',
   },
   calendar: { previousMonth: 'Previous month', nextMonth: 'Next month' },
+  loginItem: {
+    label: 'Start at login',
+    detail: 'Widgets on this Mac need Checkline to be running.',
+    requiresApproval:
+      'Allow Checkline in System Settings › General › Login Items.',
+  },
+  discard: {
+    title: 'Discard your changes?',
+    message: 'They haven’t been saved.',
+    confirm: 'Discard changes',
+    cancel: 'Keep editing',
+  },
   crash: {
     title: 'Something went wrong',
     message: 'Checkline couldn’t show this screen. Your notes are safe.',

@@ -1,1 +1,41 @@
-export const tasks = {} as const;
+export const tasks = {
+  count_one: '{{count}} task',
+  count_other: '{{count}} tasks',
+  overdueCount: '{{count}} overdue',
+  nextOccurrence: 'Next on {{date}}',
+  rowHint: 'Opens the task’s actions',
+  actions: {
+    today: 'Today',
+    tomorrow: 'Tomorrow',
+    next_week: 'Next week',
+    pickDate: 'Pick a date',
+    openNote: 'Open note',
+    sharePath: 'Share note path',
+    cancel: 'Cancel task',
+    reopen: 'Reopen task',
+  },
+  changes: {
+    complete: 'Completed “{{text}}”',
+    reopen: 'Reopened “{{text}}”',
+    cancel: 'Cancelled “{{text}}”',
+    reschedule: 'Moved “{{text}}” to {{date}}',
+    unreadableRecurrence:
+      'Completed “{{text}}”. Its repeat rule can’t be read, so no next task was added.',
+  },
+  refresh: 'Refresh',
+  scan: {
+    started: 'Reading your notes…',
+    progress: 'Reading your notes: {{scannedCount}} of {{totalCount}}',
+    failed: 'Your notes couldn’t be read.',
+  },
+  list: {
+    editView: 'Edit view',
+    emptyTitle: 'All done',
+    emptyMessage: 'No task matches this view right now.',
+    addTask: 'Add a task',
+    invalidTitle: 'This view needs a fix',
+    missingTitle: 'This view no longer exists',
+    missingMessage: 'It was deleted here or on another device.',
+    showViews: 'Show all views',
+  },
+} as const;

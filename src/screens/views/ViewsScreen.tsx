@@ -1,0 +1,88 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import Animated, { useAnimatedRef } from 'react-native-reanimated';
+import { FloatingButton } from '../../components/FloatingButton';
+import { IconButton } from '../../components/IconButton';
+import { ListCard } from '../../components/ListCard';
+import { ListRow } from '../../components/ListRow';
+import { ScanStatus } from '../../components/ScanStatus';
+import { Screen } from '../../components/Screen';
+import { TitleHeader } from '../../components/ScreenHeader';
+import { useScrollProps } from '../../components/useScrollProps';
+import { useVaultRefreshControl } from '../../components/useVaultRefreshControl';
+import { formatLongDate } from '../../i18n/dateLabels';
+import { useAppSelector } from '../../store/hooks';
+import { selectToday } from '../../store/sessionSlice';
+import { selectViews } from '../../store/settingsSlice';
+import { spacing } from '../../theme/metrics';
+import { NoViews } from './NoViews';
+import { NoteProblemsBanner } from './NoteProblemsBanner';
+import { SettingsProblemBanner } from './SettingsProblemBanner';
+import { ViewCards } from './ViewCards';
+
+export function ViewsScreen() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const today = useAppSelector(selectToday);
+  const hasViews = useAppSelector(state => selectViews(state).length > 0);
+  const scrollRef = useAnimatedRef<Animated.ScrollView>();
+  const { contentContainerStyle } = useScrollProps();
+  const refreshControl = useVaultRefreshControl();
+  const newViewAction = {
+    icon: 'add',
+    label: t('viewList.newView'),
+    onPress: () => navigation.navigate('ViewEditor'),
+  } as const;
+  return (
+    <Screen
+      isScrollable={false}
+      overlay={hasViews && <FloatingButton {...newViewAction} />}
+      header={
+        <TitleHeader
+          title={t('viewList.title')}
+          overline={formatLongDate(today)}
+          actions={
+            <>
+              <IconButton
+                icon="search"
+                label={t('viewList.search')}
+                onPress={() => navigation.navigate('Search')}
+              />
+              <IconButton
+                icon="widgets"
+                label={t('viewList.addWidget')}
+                onPress={() => navigation.navigate('AddWidget')}
+              />
+            </>
+          }
+        />
+      }
+    >
+      <Animated.ScrollView
+        ref={scrollRef}
+        refreshControl={refreshControl}
+        contentContainerStyle={[contentContainerStyle, styles.content]}
+      >
+        <SettingsProblemBanner />
+        <NoteProblemsBanner />
+        <ScanStatus />
+        {hasViews ? (
+          <ViewCards scrollRef={scrollRef} />
+        ) : (
+          <NoViews action={newViewAction} />
+        )}
+        <ListCard>
+          <ListRow
+            icon="download"
+            label={t('viewList.importViews')}
+            detail={t('viewList.importDetail')}
+            onPress={() => navigation.navigate('ImportViews')}
+          />
+        </ListCard>
+      </Animated.ScrollView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ content: { gap: spacing.md } });

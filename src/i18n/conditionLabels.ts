@@ -24,7 +24,9 @@ export function getOperatorLabel(
   field: string,
   operator: ConditionOperator,
 ): string {
-  return t(`views.operators.${operator}`, { context: field as 'tag' });
+  return t(`views.fieldOperators.${field}.${operator}`, {
+    defaultValue: t(`views.operators.${operator}`),
+  });
 }
 
 export function getValueLabel(field: string, value: string): string {

@@ -3,6 +3,7 @@ import {
   MAXIMUM_GROUP_LEVEL_COUNT,
   MAXIMUM_NESTING_DEPTH,
   MAXIMUM_QUERY_LENGTH,
+  MAXIMUM_TAG_LEVEL_COUNT,
 } from '../core/query/queryLimits';
 import { splitStatements } from '../core/query/statements';
 import { stripMarkdown } from '../core/markdown/plainText';
@@ -122,6 +123,7 @@ export function formatQueryErrorCause(error: QueryError): string {
         : text,
     maximumLength: MAXIMUM_QUERY_LENGTH,
     maximumDepth: MAXIMUM_NESTING_DEPTH,
+    maximumTagLevelCount: MAXIMUM_TAG_LEVEL_COUNT,
     maximumLevelCount: MAXIMUM_GROUP_LEVEL_COUNT,
   });
   return suggestion === null

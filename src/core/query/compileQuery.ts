@@ -12,8 +12,19 @@ import { createDefaultSortKeys } from '../views/sortKeys';
 import type { QueryError } from '../views/types';
 import { normalizeWords } from './parseFilter';
 import { parseInstruction, type Instruction } from './parseInstruction';
-import { MAXIMUM_GROUP_LEVEL_COUNT, MAXIMUM_QUERY_LENGTH } from './queryLimits';
+import {
+  MAXIMUM_GROUP_LEVEL_COUNT,
+  MAXIMUM_QUERY_LENGTH,
+  MAXIMUM_TAG_LEVEL_COUNT,
+} from './queryLimits';
 import { splitStatements } from './statements';
+
+function exceedsGroupLimits(groupKeys: string[]): boolean {
+  return (
+    groupKeys.length > MAXIMUM_GROUP_LEVEL_COUNT ||
+    groupKeys.filter(key => key === 'tags').length > MAXIMUM_TAG_LEVEL_COUNT
+  );
+}
 
 function parseQuery(
   source: 'query' | 'globalQuery',
@@ -26,18 +37,17 @@ function parseQuery(
     const error = { source, lineNumber: 1, text: '', suggestion: null };
     return { instructions, errors: [{ ...error, code }] };
   }
-  let groupLevelCount = 0;
+  const groupKeys: string[] = [];
   const errors = collectErrors(
     source,
     splitStatements(query),
     ({ text }) => {
       const instruction = parseInstruction(text, context);
-      if (instruction.kind === 'group') groupLevelCount++;
-      if (
-        instruction.kind === 'group' &&
-        groupLevelCount > MAXIMUM_GROUP_LEVEL_COUNT
-      ) {
-        throw new InstructionError('too_many_group_levels', text);
+      if (instruction.kind === 'group') {
+        groupKeys.push(instruction.key);
+        if (exceedsGroupLimits(groupKeys)) {
+          throw new InstructionError('too_many_group_levels', text);
+        }
       }
       instructions.push(instruction);
     },

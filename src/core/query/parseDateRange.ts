@@ -11,22 +11,15 @@ import {
 } from '../dates/isoDate';
 import type { IsoDate } from '../dates/types';
 import type { DateRange } from '../views/filters';
+import {
+  MONTH_COUNTS,
+  parseSingleDate,
+  PERIOD_OFFSETS,
+} from './parseSingleDate';
 import { MAXIMUM_DATE_TEXT_LENGTH } from './queryLimits';
 
 const NOON_OFFSET = 12 * 60 * 60 * 1000;
-const OFFSETS_BY_WORD: Record<string, number> = {
-  yesterday: -1,
-  today: 0,
-  tomorrow: 1,
-  last: -1,
-  this: 0,
-  next: 1,
-};
-const MONTH_COUNTS: Record<string, number> = { month: 1, quarter: 3, year: 12 };
 
-const NAMED_DAY_PATTERN = /^(?:yesterday|today|tomorrow)$/i;
-const ISO_DATE_PATTERN = /^\d{4}-\d\d-\d\d$/;
-const DAY_OFFSET_PATTERN = /^(in )?(a|\d{1,4}) (day|week)s?( ago)?$/i;
 const RELATIVE_PERIOD_PATTERN =
   /^(?:the )?(last|this|next) (week|month|quarter|year)$/;
 const NUMBERED_PERIOD_PATTERN = /^(\d{4})(?:-(\d\d)|-Q([1-4])|-W(\d\d))?$/;
@@ -54,7 +47,7 @@ function createMonthRange(
 function parseRelativePeriod(text: string, today: IsoDate): DateRange | null {
   const [, direction, unit] = RELATIVE_PERIOD_PATTERN.exec(text) ?? [];
   if (!direction || !unit) return null;
-  const offset = OFFSETS_BY_WORD[direction] ?? 0;
+  const offset = PERIOD_OFFSETS[direction] ?? 0;
   const monthCount = MONTH_COUNTS[unit];
   if (!monthCount) return createWeekRange(addDays(today, 7 * offset));
   const { year, month } = getDateParts(today);
@@ -79,19 +72,6 @@ function parseNumberedPeriod(text: string): DateRange | null {
   return isValidIsoDate(`${text}-01`)
     ? createMonthRange(year, Number(month) - 1, 1)
     : null;
-}
-
-/** Reads the common dates, because chrono's first call takes 50 ms without a JIT. */
-function parseCommonDate(text: string, today: IsoDate): IsoDate | null {
-  if (ISO_DATE_PATTERN.test(text)) return isValidIsoDate(text) ? text : null;
-  if (NAMED_DAY_PATTERN.test(text)) {
-    return addDays(today, OFFSETS_BY_WORD[text.toLowerCase()] ?? 0);
-  }
-  const [, inWord, count, unit, agoWord] = DAY_OFFSET_PATTERN.exec(text) ?? [];
-  if (!count || !unit || (inWord && agoWord)) return null;
-  const unitDayCount = unit.toLowerCase() === 'week' ? 7 : 1;
-  const dayCount = (/\d/.test(count) ? Number(count) : 1) * unitDayCount;
-  return addDays(today, agoWord ? -dayCount : dayCount);
 }
 
 /** Unlike the Tasks plugin, refuses unread words: "befor friday" is not "friday". */
@@ -119,7 +99,7 @@ export function parseDateRange(
 ): DateRange | null {
   if (input.length > MAXIMUM_DATE_TEXT_LENGTH) return null;
   const text = input.trim().replace(/\s+/g, ' ');
-  const date = parseCommonDate(text, today);
+  const date = parseSingleDate(text, today);
   const range = date
     ? { start: date, end: date }
     : (parseRelativePeriod(text, today) ??

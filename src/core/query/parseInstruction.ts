@@ -10,7 +10,7 @@ import { suggestCandidate } from './suggestions';
 export type Instruction =
   | { kind: 'filter'; filter: TaskFilter; needsDependencies: boolean }
   | { kind: 'sort'; sortKeys: SortKey[] }
-  | { kind: 'group' | 'columns'; grouper: Grouper }
+  | { kind: 'group' | 'columns'; key: string; grouper: Grouper }
   | { kind: 'limit' | 'groupLimit'; taskCount: number }
   | { kind: 'list' | 'layout' };
 
@@ -38,7 +38,7 @@ const LAYOUT_ELEMENTS = [
   'tree',
 ];
 
-const PLACEHOLDER_PATTERN = /\{\{ ?(?:query|preset)\b|<%/;
+const PLACEHOLDER_PATTERN = /\{\{[^{}]*\}\}|<%/;
 const FUNCTION_PATTERN = /\b(?:filter|sort|group|columns) by function\b/;
 const MODE_PATTERN = /^(?:short|full|explain|ignore global query)\b/;
 const ORDER_PATTERN =
@@ -64,7 +64,7 @@ function parseOrder(words: string, context: TaskContext): Instruction | null {
     const table = createGrouperTable(context);
     const grouper = getTableEntry<Grouper>(table, key, 'unknown_group_key');
     const kind = verb === 'group' ? 'group' : 'columns';
-    return { kind, grouper: { ...grouper, isReversed } };
+    return { kind, key, grouper: { ...grouper, isReversed } };
   }
   const sortKeys =
     key === 'tag' || key === 'tags'

@@ -19,7 +19,7 @@ const LETTER_EXPANSIONS: Record<string, string> = {
 const NON_ASCII_PATTERN = /[\u0080-\uffff]/;
 const COMBINING_MARK_PATTERN = /[\u0300-\u036f]|\ufe0f/g;
 const EXPANDED_LETTER_PATTERN = /[ßæœøłđðħς]/g;
-/** A number without its leading zeros, or one punctuation mark or symbol. */
+/** A number, or one punctuation mark or symbol. */
 const NON_LETTER_PATTERN =
   /\d+|[!-/:-@[-`{-~¡-¿\u2010-\u2bff\u3001-\u3020\ud83c-\ud83e]/g;
 
@@ -74,9 +74,22 @@ function compareVariants(left: string, right: string): number {
   );
 }
 
-export function sortTexts(texts: readonly string[]): string[] {
+/** Collation keys by text, for a caller that sorts overlapping lists. */
+export type CollationCache = Map<string, string>;
+
+export function sortTexts(
+  texts: readonly string[],
+  cache: CollationCache = new Map(),
+): string[] {
   return texts
-    .map(text => ({ text, key: createCollationKey(text) }))
+    .map(text => {
+      let key = cache.get(text);
+      if (key === undefined) {
+        key = createCollationKey(text);
+        cache.set(text, key);
+      }
+      return { text, key };
+    })
     .sort((left, right) =>
       left.key === right.key
         ? compareVariants(left.text, right.text)

@@ -1,5 +1,5 @@
 import type { Task } from '../tasks/types';
-import { sortTexts } from './collation';
+import { sortTexts, type CollationCache } from './collation';
 import type { Grouper, Ordering, SortKey, SortValue } from './CompiledView';
 import type { TaskGroup } from './types';
 
@@ -8,11 +8,15 @@ interface Partition {
   tasks: Task[];
 }
 
-function sortValues(values: SortValue[], ordering: Ordering): SortValue[] {
+function sortValues(
+  values: SortValue[],
+  ordering: Ordering,
+  cache: CollationCache,
+): SortValue[] {
   if (values.length === 1) return values;
   const presentValues = values.filter(value => value !== null);
   const sortedValues: SortValue[] = ordering.isCollated
-    ? sortTexts(presentValues as string[])
+    ? sortTexts(presentValues as string[], cache)
     : presentValues.sort((left, right) => (left < right ? -1 : 1));
   if (presentValues.length < values.length) sortedValues.push(null);
   return ordering.isReversed ? sortedValues.reverse() : sortedValues;
@@ -22,6 +26,7 @@ function sortValues(values: SortValue[], ordering: Ordering): SortValue[] {
 function partitionTasks(
   tasks: readonly Task[],
   key: SortKey | Grouper,
+  cache: CollationCache,
 ): Partition[] {
   const tasksByValue = new Map<SortValue, Task[]>();
   function addTask(value: SortValue, task: Task) {
@@ -34,7 +39,7 @@ function partitionTasks(
     if (Array.isArray(value)) value.forEach(item => addTask(item, task));
     else addTask(value, task);
   }
-  return sortValues([...tasksByValue.keys()], key).map(value => ({
+  return sortValues([...tasksByValue.keys()], key, cache).map(value => ({
     value,
     tasks: tasksByValue.get(value) ?? [],
   }));
@@ -50,6 +55,7 @@ export function sortTasks(
   limit = Infinity,
 ): Task[] {
   const sortedTasks: Task[] = [];
+  const cache: CollationCache = new Map();
   function appendSorted(tiedTasks: readonly Task[], keyIndex: number) {
     if (sortedTasks.length >= limit) return;
     const key = keys[keyIndex];
@@ -57,7 +63,7 @@ export function sortTasks(
       for (const task of tiedTasks) sortedTasks.push(task);
       return;
     }
-    for (const partition of partitionTasks(tiedTasks, key)) {
+    for (const partition of partitionTasks(tiedTasks, key, cache)) {
       appendSorted(partition.tasks, keyIndex + 1);
     }
   }
@@ -70,11 +76,12 @@ export function groupTasks(
   tasks: Task[],
   groupers: readonly Grouper[],
 ): TaskGroup[] {
+  const cache: CollationCache = new Map();
   let groups: TaskGroup[] =
     tasks.length > 0 ? [{ key: 'group', labels: [], tasks }] : [];
   for (const grouper of groupers) {
     groups = groups.flatMap(parent =>
-      partitionTasks(parent.tasks, grouper).map(partition => ({
+      partitionTasks(parent.tasks, grouper, cache).map(partition => ({
         key: `${parent.key}\n${partition.value ?? ''}`,
         labels: [
           ...parent.labels,

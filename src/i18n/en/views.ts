@@ -35,21 +35,23 @@ export const views = {
   operators: {
     is: 'is',
     before: 'before',
-    before_priority: 'above',
     after: 'after',
-    after_priority: 'below',
     between: 'between',
     includes: 'includes',
-    includes_tag: 'include',
-    is_tag: 'include exactly',
     excludes: 'excludes',
-    excludes_tag: 'exclude',
-    excludes_status: 'is not',
-    excludes_priority: 'is not',
     has: 'is set',
-    has_tag: 'are set',
     lacks: 'is not set',
-    lacks_tag: 'are not set',
+  },
+  fieldOperators: {
+    status: { excludes: 'is not' },
+    priority: { excludes: 'is not', before: 'above', after: 'below' },
+    tag: {
+      includes: 'include',
+      excludes: 'exclude',
+      is: 'include exactly',
+      has: 'are set',
+      lacks: 'are not set',
+    },
   },
   openStatus: 'Open',
   statusTypes: {
@@ -127,6 +129,6 @@ export const views = {
     query_too_long: 'A query can have at most {{maximumLength}} characters.',
     nesting_too_deep: 'Brackets can be nested at most {{maximumDepth}} deep.',
     too_many_group_levels:
-      'A query can have at most {{maximumLevelCount}} “group by” lines.',
+      'A query can have at most {{maximumLevelCount}} “group by” lines, {{maximumTagLevelCount}} of them by tags.',
   },
 } as const;

@@ -23,10 +23,12 @@ export interface WidgetRequest {
 
 /**
  * A renderer opens the `url` of a link, and passes the opaque `payload` of an
- * intent to `handleTap`.
+ * intent to `handleTap`. An intent without `needsVault` only changes what the
+ * widget shows.
  */
 export type WidgetTap =
-  { kind: 'intent'; payload: string } | { kind: 'link'; url: string };
+  | { kind: 'intent'; payload: string; needsVault: boolean }
+  | { kind: 'link'; url: string };
 
 export type WidgetIcon =
   | 'add'

@@ -1,1 +1,66 @@
-export const widgets = {} as const;
+export const widgets = {
+  addTask: 'New task',
+  nextView: '{{name}}. Show the next view',
+  moreCount: '{{count}} more',
+  undo: 'Undo',
+  undoChange: 'Undo the change to {{text}}',
+  actions: {
+    complete: 'Complete',
+    cancel: 'Cancel task',
+    openNote: 'Open note',
+    close: 'Close',
+  },
+  moveLabels: { today: 'Today', tomorrow: 'Tomorrow', next_week: 'Next week' },
+  moveDescriptions: {
+    today: 'Move to today',
+    tomorrow: 'Move to tomorrow',
+    next_week: 'Move to next week',
+  },
+  badges: {
+    queued: 'Not saved yet',
+    appNotRunning: 'App not running',
+    unreadableRecurrence: 'Won’t repeat',
+  },
+  notices: {
+    refused: 'Change not saved',
+    retry: 'Not saved yet — retry',
+    appNotRunning: 'Open Checkline to save',
+  },
+  states: {
+    loading: { title: 'Reading your notes', detail: 'Open Checkline' },
+    noVault: { title: 'Choose your vault', detail: 'Open Checkline' },
+    vaultUnreachable: { title: 'Vault unavailable', detail: 'Open Checkline' },
+    notSubscribed: {
+      title: 'Subscribe to use widgets',
+      detail: 'Open Checkline',
+    },
+    noViews: { title: 'No views yet', detail: 'Create one in Checkline' },
+    deletedView: { title: 'View deleted', detail: 'Tap to show another' },
+    invalidQuery: { title: 'View has an error', detail: 'Fix it in Checkline' },
+  },
+  allDone: 'All done',
+  nextDate: 'Next: {{date}}',
+  nextTomorrow: 'Next: tomorrow',
+  due: {
+    caption: 'due',
+    title: '{{count}} due today',
+    none: 'Nothing due today',
+    inline: '{{count}} due · {{text}}',
+  },
+  capture: {
+    saved: 'Saved to {{path}}',
+    queued: 'Checkline will save this task when you next open it.',
+    noVault: 'Open Checkline and choose your vault folder first.',
+    empty: 'Type a task first.',
+  },
+  placeholder: {
+    payRent: 'Pay rent',
+    renewRegistration: 'Renew registration',
+    waterPlants: 'Water plants',
+    draftReport: 'Draft the grant report',
+    bookDentist: 'Book the dentist',
+    returnBooks: 'Return library books',
+    sendInvoice: 'Send the invoice',
+    orderSeeds: 'Order seed potatoes',
+  },
+} as const;

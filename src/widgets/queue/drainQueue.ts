@@ -1,0 +1,101 @@
+import { formatErrorMessage } from '../../i18n/errorMessages';
+import {
+  readCachedConfig,
+  type VaultConfig,
+} from '../../vault/settings/vaultConfig';
+import type { VaultEnvironment } from '../../vault/VaultEnvironment';
+import type { WidgetEnvironment } from '../WidgetEnvironment';
+import { readActionRecords, type ActionRecord } from './ActionRecord';
+import { attemptAction } from './attemptAction';
+import { deleteOldActions } from './deleteOldActions';
+
+/** After this long, the process that claimed an action is taken to have crashed. */
+export const CLAIM_TIMEOUT_MS = 10_000;
+
+export interface DrainResult {
+  /** The number of actions that this call applied or refused. */
+  changedCount: number;
+  queuedCount: number;
+  /** In the user's words, why an action is still queued. */
+  errorMessage: string | null;
+}
+
+function selectQueued(records: ActionRecord[], vaultId: string) {
+  return records.filter(
+    ({ action }) => action.state === 'queued' && action.vaultId === vaultId,
+  );
+}
+
+function isClaimed({ action: { claimedAt } }: ActionRecord, time: number) {
+  return claimedAt !== null && Math.abs(time - claimedAt) < CLAIM_TIMEOUT_MS;
+}
+
+/**
+ * Attempts each record in order, and resolves to the number that left the queue.
+ * An action that stays queued blocks later ones on its note, because they would
+ * change the content that its journal is compared with.
+ */
+async function attemptActions(
+  environment: VaultEnvironment,
+  config: VaultConfig,
+  records: ActionRecord[],
+): Promise<number> {
+  const blockedPaths = new Set<string>();
+  let changedCount = 0;
+  for (const record of records) {
+    if (blockedPaths.has(record.action.path)) continue;
+    if (!isClaimed(record, environment.clock.getTime())) {
+      await attemptAction(environment, config, record);
+    }
+    if (record.action.state === 'queued') blockedPaths.add(record.action.path);
+    else changedCount++;
+  }
+  return changedCount;
+}
+
+/**
+ * Applies the current vault's queued actions, if this process can access the
+ * vault, and deletes old records. Several processes may call it at once.
+ */
+export async function drainQueue(
+  environment: WidgetEnvironment,
+): Promise<DrainResult> {
+  const { appGroupStore, clock } = environment;
+  const config = await readCachedConfig(appGroupStore);
+  if (config === null) {
+    return { changedCount: 0, queuedCount: 0, errorMessage: null };
+  }
+  const { vaultId } = config;
+  const records = await readActionRecords(appGroupStore);
+  const actions = records.map(record => record.action);
+  await deleteOldActions(appGroupStore, actions, vaultId, clock.getTime());
+
+  let queuedRecords = selectQueued(records, vaultId);
+  let changedCount = 0;
+  const access =
+    queuedRecords.length > 0 && (await environment.getVaultAccess());
+  if (access && access.status === 'ready' && access.vault.id === vaultId) {
+    const vaultEnvironment = { vault: access.vault, appGroupStore, clock };
+    // Another process may have queued an action behind one that this one claimed.
+    let passChangedCount: number;
+    do {
+      passChangedCount = await attemptActions(
+        vaultEnvironment,
+        config,
+        queuedRecords,
+      );
+      changedCount += passChangedCount;
+      queuedRecords = selectQueued(
+        await readActionRecords(appGroupStore),
+        vaultId,
+      );
+    } while (passChangedCount > 0 && queuedRecords.length > 0);
+  }
+  const problem = queuedRecords.find(({ action }) => action.problem)?.action
+    .problem;
+  return {
+    changedCount,
+    queuedCount: queuedRecords.length,
+    errorMessage: problem ? formatErrorMessage(problem) : null,
+  };
+}

@@ -1,0 +1,53 @@
+import * as z from 'zod/mini';
+import { refreshIndex, type RefreshOptions } from '../vault/index/refreshIndex';
+import { refreshConfig } from '../vault/settings/vaultConfig';
+import type { Vault } from '../vault/VaultFs';
+import { readJsonEntry, writeCacheEntry } from './jsonEntry';
+import type { WidgetEnvironment } from './WidgetEnvironment';
+
+const LAST_ACTIVITY_KEY = 'widgets/last-activity.json';
+
+/** The reloads that follow a tap, a scan or a change in the app use the cache. */
+export const SCAN_DELAY_MS = 2_000;
+const SCAN_TIMEOUT_MS = 3_000;
+
+export function postponeScan({
+  appGroupStore,
+  clock,
+}: WidgetEnvironment): Promise<void> {
+  return writeCacheEntry(appGroupStore, LAST_ACTIVITY_KEY, clock.getTime());
+}
+
+export async function isScanDue({
+  appGroupStore,
+  clock,
+}: WidgetEnvironment): Promise<boolean> {
+  const time = await readJsonEntry(
+    appGroupStore,
+    LAST_ACTIVITY_KEY,
+    z.number(),
+  );
+  return time === null || Math.abs(clock.getTime() - time) >= SCAN_DELAY_MS;
+}
+
+/** Re-reads the settings and the changed notes. Does nothing before setup. */
+export async function scanVault(
+  { appGroupStore, clock }: WidgetEnvironment,
+  vault: Vault,
+  options: RefreshOptions,
+): Promise<void> {
+  const environment = { vault, appGroupStore, clock };
+  const config = await refreshConfig(environment);
+  if (config !== null) await refreshIndex(environment, config, options);
+}
+
+/** A scan that reaches the timeout keeps its progress for the next one. */
+export function scanVaultWithTimeout(
+  environment: WidgetEnvironment,
+  vault: Vault,
+): Promise<void> {
+  const deadline = environment.clock.getTime() + SCAN_TIMEOUT_MS;
+  return scanVault(environment, vault, {
+    shouldStop: () => environment.clock.getTime() >= deadline,
+  });
+}

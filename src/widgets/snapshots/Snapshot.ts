@@ -1,0 +1,40 @@
+import * as z from 'zod/mini';
+import type { IsoDate } from '../../core/dates/types';
+import { SHARD_COUNT } from '../../vault/index/shard';
+import { createObjectSchema } from '../objectSchema';
+import type { ViewRow } from './ViewContent';
+
+/** More than a widget shows, so that most taps need no other shard. */
+export const SNAPSHOT_ROW_COUNT = 40;
+
+const shardNumbersSchema = z.array(z.number()).check(z.length(SHARD_COUNT));
+
+/**
+ * One view on one date. It names the shard versions that it was computed from,
+ * so any process can tell which shards to read to bring it up to date.
+ */
+export const snapshotSchema = z.object({
+  date: z.string(),
+  shardVersions: shardNumbersSchema,
+  shardMatchCounts: shardNumbersSchema,
+  taskCount: z.number(),
+  rows: z.array(createObjectSchema<ViewRow>()),
+  /** `rows` has every row up to this one; `null` if it has all of the view's. */
+  boundaryRow: z.nullable(createObjectSchema<ViewRow>()),
+});
+export type Snapshot = z.infer<typeof snapshotSchema>;
+
+export function createEmptySnapshot(date: IsoDate): Snapshot {
+  return {
+    date,
+    shardVersions: Array<number>(SHARD_COUNT).fill(-1),
+    shardMatchCounts: Array<number>(SHARD_COUNT).fill(0),
+    taskCount: 0,
+    rows: [],
+    boundaryRow: null,
+  };
+}
+
+export function hasEnoughRows(snapshot: Snapshot, rowCount: number): boolean {
+  return snapshot.boundaryRow === null || snapshot.rows.length >= rowCount;
+}

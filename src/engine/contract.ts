@@ -1,11 +1,9 @@
 import type { Entitlement } from '../billing/Billing';
 import type { SharedItem } from '../core/capture/types';
+import type { MenuBarModel } from '../widgets/MenuBarModel';
 import type {
-  WidgetBadge,
-  WidgetButton,
   WidgetModel,
   WidgetRequest,
-  WidgetRow,
   WidgetTimeline,
   WidgetTone,
 } from '../widgets/WidgetModel';
@@ -67,19 +65,9 @@ export interface CapturePreviewModel {
   errorMessage: string | null;
 }
 
-export interface MenuBarModel {
-  /** Beside the status icon; empty when nothing is due. */
-  countLabel: string;
-  title: string;
-  items: {
-    text: string;
-    badge: WidgetBadge | null;
-    status: WidgetRow['status'];
-    /** Complete, the three moves, Cancel task and Open note. */
-    buttons: WidgetButton[];
-  }[];
-  /** "N more", Undo and notices. */
-  buttons: WidgetButton[];
+export interface SaveResult {
+  status: 'saved' | 'queued' | 'failed';
+  message: string;
 }
 
 export interface UpdateResult {
@@ -103,10 +91,7 @@ export interface EngineMethods {
   listViews(parameters: NoParameters): Promise<{ id: string; name: string }[]>;
   getMenuBarModel(parameters: NoParameters): Promise<MenuBarModel>;
   previewCapture(parameters: CaptureInput): Promise<CapturePreviewModel>;
-  saveCapture(parameters: CaptureInput): Promise<{
-    status: 'saved' | 'queued' | 'failed';
-    message: string;
-  }>;
+  saveCapture(parameters: CaptureInput): Promise<SaveResult>;
   /** Stores an entitlement that native code read from StoreKit. */
   updateEntitlement(parameters: Entitlement): Promise<UpdateResult>;
   /** The `native` section of the interface strings, by key. */

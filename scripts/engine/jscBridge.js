@@ -1,0 +1,36 @@
+// Runs inside the `jsc` shell, which cannot list directories. It forwards each
+// host call to jscEngine.mjs as one JSON line and blocks on the reply.
+/* global readline, print, load, drainMicrotasks, ChecklineEngine */
+
+function exchangeMessage(message) {
+  print(JSON.stringify(message));
+  return JSON.parse(readline());
+}
+
+function callHost(name, parameters) {
+  const { value, error } = exchangeMessage({ hostCall: { name, parameters } });
+  if (error) throw Object.assign(new Error(error.message), error);
+  return value;
+}
+
+globalThis.checklineHost = new Proxy(
+  {},
+  {
+    get:
+      (_target, name) =>
+      (...parameters) =>
+        callHost(name, parameters),
+  },
+);
+
+let command = exchangeMessage({ result: {} });
+while (command.kind !== 'exit') {
+  let result = {};
+  if (command.kind === 'load') {
+    load(command.scriptPath);
+  } else {
+    result = ChecklineEngine.call(command.method, command.parametersJson);
+    drainMicrotasks();
+  }
+  command = exchangeMessage({ result });
+}

@@ -8,10 +8,15 @@ import { selectToday, todayChanged } from './sessionSlice';
 import { configLoaded } from './settingsSlice';
 import { indexLoaded } from './tasksSlice';
 
-/** Returns whether the date has changed. */
+/** Returns whether the date or the time zone has changed since the last call. */
 export function loadToday({ dispatch, getState, extra }: ThunkApi): boolean {
-  const today = toIsoDate(extra.clock.getTime());
-  if (today === selectToday(getState())) return false;
+  const time = extra.clock.getTime();
+  const today = toIsoDate(time);
+  const previousOffset = extra.runtime.timeZoneOffset;
+  extra.runtime.timeZoneOffset = new Date(time).getTimezoneOffset();
+  if (today === selectToday(getState())) {
+    return extra.runtime.timeZoneOffset !== previousOffset;
+  }
   dispatch(todayChanged(today));
   return true;
 }

@@ -1,3 +1,4 @@
+import { formatErrorMessage } from '../i18n/errorMessages';
 import { getIndexSignature, getScopeHash } from '../vault/index/manifest';
 import { refreshIndex, type ScanProgress } from '../vault/index/refreshIndex';
 import { refreshConfig, type VaultConfig } from '../vault/settings/vaultConfig';
@@ -6,7 +7,12 @@ import { createNotifyingThunk, type ThunkApi } from './createAppThunk';
 import { loadConfig, loadTasks, loadToday } from './loadState';
 import { getSession, isVaultOpen } from './session';
 import { selectVaultConfig } from './settingsSlice';
-import { refreshEnded, refreshStarted, scanProgressed } from './tasksSlice';
+import {
+  refreshEnded,
+  refreshFailed,
+  refreshStarted,
+  scanProgressed,
+} from './tasksSlice';
 import { closeVault, resolveVault } from './vaultAccess';
 import { applyQueuedActions, syncWidgets } from './widgetThunks';
 
@@ -75,6 +81,9 @@ async function runRefresh(api: ThunkApi): Promise<void> {
     // Loading deleted a corrupt shard, or the settings changed during the scan.
     await scanNotes(api);
     await loadTasks(api);
+  } catch (error) {
+    dispatch(refreshFailed(formatErrorMessage(error)));
+    throw error;
   } finally {
     dispatch(refreshEnded());
   }

@@ -7,6 +7,7 @@ import type { LastChange } from './feedbackSlice';
 export function createRuntime() {
   return {
     vault: null as Vault | null,
+    timeZoneOffset: null as number | null,
     pendingTaskActions: new Map<string, Promise<LastChange>>(),
     /** Choosing and resolving the vault. */
     enqueueAccess: createSerialQueue(),

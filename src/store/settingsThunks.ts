@@ -1,7 +1,8 @@
 import type { CaptureSettings } from '../core/capture/types';
 import type { View } from '../core/views/types';
 import { parseJson } from '../vault/json';
-import { setDirectoryInScope } from '../vault/scope';
+import { listNotes } from '../vault/scan/listNotes';
+import { addDirectoryToScope } from '../vault/scope';
 import {
   mergeSettings,
   moveViewBefore,
@@ -26,7 +27,7 @@ import {
 } from './createAppThunk';
 import { loadConfig } from './loadState';
 import { hasSameIndex, refreshVault } from './refreshVault';
-import { requireSession } from './session';
+import { requireEnvironment, requireSession } from './session';
 import {
   selectSettings,
   selectVaultConfig,
@@ -129,11 +130,14 @@ export const saveCaptureSettings = createAppThunk(
 /** Adds the notes in `directory` to the scope. */
 export const includeDirectory = createNotifyingThunk(
   'settings/includeDirectory',
-  (directory: string, api) =>
-    changeSettings(api, settings => ({
+  async (directory: string, api) => {
+    const { vault } = requireEnvironment(api.extra);
+    const { subdirectories } = await listNotes(vault.fs, '');
+    await changeSettings(api, settings => ({
       ...settings,
-      ...setDirectoryInScope(settings, directory, true),
-    })),
+      ...addDirectoryToScope(settings, directory, subdirectories),
+    }));
+  },
 );
 
 /** Replaces an invalid or missing settings file with the last good copy. */

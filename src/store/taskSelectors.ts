@@ -15,6 +15,8 @@ export const selectHasLoadedTasks = (state: RootState) =>
   selectIndex(state) !== null;
 export const selectIsRefreshing = (state: RootState) =>
   state.tasks.isRefreshing;
+export const selectRefreshErrorMessage = (state: RootState) =>
+  state.tasks.refreshErrorMessage;
 /** `null` unless a scan has been reading notes for a noticeable time. */
 export const selectScanProgress = (state: RootState) =>
   state.tasks.scanProgress;

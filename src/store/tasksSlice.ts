@@ -8,12 +8,15 @@ interface TasksState {
   index: TaskIndex | null;
   isRefreshing: boolean;
   scanProgress: ScanProgress | null;
+  /** Why the last refresh failed, in the user's words. */
+  refreshErrorMessage: string | null;
 }
 
 const initialState: TasksState = {
   index: null,
   isRefreshing: false,
   scanProgress: null,
+  refreshErrorMessage: null,
 };
 
 const tasksSlice = createSlice({
@@ -26,9 +29,13 @@ const tasksSlice = createSlice({
     },
     refreshStarted(state) {
       state.isRefreshing = true;
+      state.refreshErrorMessage = null;
     },
     scanProgressed(state, action: PayloadAction<ScanProgress>) {
       state.scanProgress = action.payload;
+    },
+    refreshFailed(state, action: PayloadAction<string>) {
+      state.refreshErrorMessage = action.payload;
     },
     refreshEnded(state) {
       state.isRefreshing = false;
@@ -40,5 +47,10 @@ const tasksSlice = createSlice({
 });
 
 export const tasksReducer = tasksSlice.reducer;
-export const { indexLoaded, refreshStarted, scanProgressed, refreshEnded } =
-  tasksSlice.actions;
+export const {
+  indexLoaded,
+  refreshStarted,
+  scanProgressed,
+  refreshFailed,
+  refreshEnded,
+} = tasksSlice.actions;

@@ -2,10 +2,14 @@ import { getBaseName, getParentPath, getPlaceholderName } from '../core/paths';
 import { hasErrorCode, VaultError } from './VaultError';
 import type { DirectoryEntry, VaultFs } from './VaultFs';
 
+/** UTF-16 without a byte order mark is valid UTF-8 in which every other byte is 0. */
+const UTF16_PATTERN = /\0[^\0]\0[^\0]\0/;
+
 export async function readText(fs: VaultFs, path: string): Promise<string> {
   const content = await fs.readFile(path);
-  // UTF-16 without a byte order mark decodes as UTF-8 with NUL characters.
-  if (content.includes('\0')) throw new VaultError('invalid_encoding', path);
+  if (content.includes('\0') && UTF16_PATTERN.test(content)) {
+    throw new VaultError('invalid_encoding', path);
+  }
   return content;
 }
 

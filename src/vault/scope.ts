@@ -1,9 +1,9 @@
-import { getParentPath, isWithinDirectory } from '../core/paths';
+import { getParentPath, isWithinDirectory, normalizePath } from '../core/paths';
 
 /**
  * The rule of the nearest listed ancestor decides whether a directory is in
  * scope. Without one, it is in scope only if `includeFolders` is empty.
- * Paths are in NFC, and `''` is the root.
+ * Paths are as `normalizePath` returns them, and `''` is the root.
  */
 export interface Scope {
   includeFolders: string[];
@@ -12,16 +12,21 @@ export interface Scope {
 
 export type ScopeState = 'included' | 'excluded' | 'mixed';
 
+/** A listed path in the form that the settings file stores. */
+export function toScopePath(path: string): string {
+  return normalizePath(path) ?? path;
+}
+
 /** Whether the notes directly in `directory` are in scope. */
 export function isDirectoryInScope(scope: Scope, directory: string): boolean {
-  for (let path = directory.normalize('NFC'); ; path = getParentPath(path)) {
+  for (let path = toScopePath(directory); ; path = getParentPath(path)) {
     if (scope.excludeDirectories.includes(path)) return false;
     if (scope.includeFolders.includes(path)) return true;
     if (path === '') return scope.includeFolders.length === 0;
   }
 }
 
-export function isHiddenPath(path: string): boolean {
+function isHiddenPath(path: string): boolean {
   return path.startsWith('.') || path.includes('/.');
 }
 
@@ -31,7 +36,7 @@ export function isNoteInScope(scope: Scope, path: string): boolean {
 
 /** The state of `directory` together with its descendants. */
 export function getScopeState(scope: Scope, directory: string): ScopeState {
-  const normalizedDirectory = directory.normalize('NFC');
+  const normalizedDirectory = toScopePath(directory);
   const isIncluded = isDirectoryInScope(scope, directory);
   const oppositeRules = isIncluded
     ? scope.excludeDirectories
@@ -51,7 +56,7 @@ export function setDirectoryInScope(
   directory: string,
   isIncluded: boolean,
 ): Scope {
-  const target = directory.normalize('NFC');
+  const target = toScopePath(directory);
   const isUnaffected = (path: string) => !isWithinDirectory(path, target);
   const isRootIncluded =
     target === '' ? isIncluded : isDirectoryInScope(scope, '');
@@ -70,4 +75,31 @@ export function setDirectoryInScope(
   if (isRootIncluded && included.length > 0) included.unshift('');
   if (!isRootIncluded && included.length === 0) excluded.unshift('');
   return { includeFolders: included, excludeDirectories: excluded };
+}
+
+/**
+ * Includes `directory` and keeps the exclusions below it. For the root, which
+ * would include the whole vault, `topDirectories` keep their state too.
+ */
+export function addDirectoryToScope(
+  scope: Scope,
+  directory: string,
+  topDirectories: string[],
+): Scope {
+  if (isDirectoryInScope(scope, directory)) return scope;
+  const target = toScopePath(directory);
+  const excluded = new Set(scope.excludeDirectories);
+  excluded.delete(target);
+  for (const path of target === '' ? topDirectories : []) {
+    if (!isDirectoryInScope(scope, path)) excluded.add(toScopePath(path));
+  }
+  const opened = { ...scope, excludeDirectories: [...excluded] };
+  if (isDirectoryInScope(opened, target)) return opened;
+  const rootRule = isDirectoryInScope(opened, '') ? [''] : [];
+  return {
+    ...opened,
+    includeFolders: [
+      ...new Set([...rootRule, ...scope.includeFolders, target]),
+    ],
+  };
 }

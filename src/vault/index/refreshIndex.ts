@@ -2,6 +2,7 @@ import type { NoteFile } from '../scan/listNotes';
 import { listScope, type ScopeListing } from '../scan/listScope';
 import type { VaultConfig } from '../settings/vaultConfig';
 import type { VaultEnvironment } from '../VaultEnvironment';
+import { VaultError } from '../VaultError';
 import {
   getIndexSignature,
   getScopeHash,
@@ -48,13 +49,19 @@ export async function refreshIndex(
   options: RefreshOptions = {},
 ): Promise<RefreshResult> {
   const { vault, appGroupStore, clock } = environment;
-  const { shouldStop, onProgress } = options;
+  // A stop is final, because the listing may be incomplete after it.
+  let isStopped = false;
+  const shouldStop = () => (isStopped ||= options.shouldStop?.() ?? false);
   const manifest = await readIndexManifest(appGroupStore, config);
   const scopeHash = getScopeHash(config);
   const paths =
     manifest?.scopeHash === scopeHash ? (options.paths ?? null) : null;
   const listingTime = clock.getTime();
   const listing = await listScope(vault.fs, config.settings, paths, shouldStop);
+  // An unmounted volume or a signed-out file provider lists as an empty root.
+  if (listing.isRootEmpty && manifest !== null) {
+    throw new VaultError('vault_unreachable', '');
+  }
   const scan: Scan = { environment, config, manifest, listing, listingTime };
 
   const filesByShard = Array.from(
@@ -68,7 +75,7 @@ export async function refreshIndex(
   const versionsByShard = new Map<number, number>();
   let scannedCount = 0;
   for (const [shardIndex, files] of filesByShard.entries()) {
-    if (shouldStop?.()) break;
+    if (shouldStop()) break;
     const version = await updateShard(scan, shardIndex, async header =>
       header || paths === null
         ? planShard(scan, shardIndex, header, files)
@@ -80,7 +87,10 @@ export async function refreshIndex(
     versionsByShard.set(shardIndex, version);
     scannedCount += files.length;
     if (files.length > 0 && version !== manifest?.shardVersions[shardIndex]) {
-      await onProgress?.({ scannedCount, totalCount: listing.notes.length });
+      await options.onProgress?.({
+        scannedCount,
+        totalCount: listing.notes.length,
+      });
     }
   }
 

@@ -22,6 +22,8 @@ export interface DirectoryListing {
   path: string;
   notes: NoteFile[];
   subdirectories: string[];
+  /** Hidden entries and other files count too. */
+  isEmpty: boolean;
 }
 
 function isVisibleName(name: string): boolean {
@@ -59,11 +61,16 @@ function toListing(path: string, entries: DirectoryEntry[]): DirectoryListing {
       isPlaceholder,
     });
   }
-  return { path, notes: [...notesByName.values()], subdirectories };
+  return {
+    path,
+    notes: [...notesByName.values()],
+    subdirectories,
+    isEmpty: entries.length === 0,
+  };
 }
 
 /** A missing directory is empty. An unlistable root is `vault_unreachable`. */
-async function listNotes(
+export async function listNotes(
   fs: VaultFs,
   directory: string,
 ): Promise<DirectoryListing> {

@@ -4,7 +4,12 @@ import {
   isWithinDirectory,
   joinPath,
 } from '../../core/paths';
-import { getScopeState, isDirectoryInScope, type Scope } from '../scope';
+import {
+  getScopeState,
+  isDirectoryInScope,
+  toScopePath,
+  type Scope,
+} from '../scope';
 import type { VaultProblem } from '../VaultError';
 import type { VaultFs } from '../VaultFs';
 import {
@@ -16,13 +21,15 @@ import {
 export interface ScopeListing {
   notes: NoteFile[];
   problems: VaultProblem[];
+  /** The root has no entry at all, not even the settings directory. */
+  isRootEmpty: boolean;
   /** Whether the absence of `path` from `notes` means that it is gone. */
   isCovered(path: string): boolean;
 }
 
 function toComparablePath(path: string): string {
   const name = resolvePlaceholderName(getBaseName(path));
-  return joinPath(getParentPath(path), name).normalize('NFC');
+  return toScopePath(joinPath(getParentPath(path), name));
 }
 
 /**
@@ -37,7 +44,7 @@ export async function listScope(
 ): Promise<ScopeListing> {
   const targets = changedPaths?.map(toComparablePath) ?? [''];
   function isAffected(directory: string): boolean {
-    const path = directory.normalize('NFC');
+    const path = toScopePath(directory);
     return targets.some(
       target =>
         isWithinDirectory(path, target) || isWithinDirectory(target, path),
@@ -51,9 +58,7 @@ export async function listScope(
       isAffected(directory) &&
       !shouldStop?.(),
   );
-  const listedPaths = new Set(
-    listings.map(({ path }) => path.normalize('NFC')),
-  );
+  const listedPaths = new Set(listings.map(({ path }) => toScopePath(path)));
   const isUnlistable = (path: string) =>
     problems.some(problem => isWithinDirectory(path, problem.path));
   const missingDirectories = scope.includeFolders
@@ -68,6 +73,7 @@ export async function listScope(
     problems: [...problems, ...missingDirectories].sort((left, right) =>
       left.path < right.path ? -1 : 1,
     ),
+    isRootEmpty: listings[0]?.isEmpty ?? false,
     isCovered(path) {
       const directory = getParentPath(path);
       if (!isDirectoryInScope(scope, directory)) return true;

@@ -4,15 +4,16 @@ import { collectFromNotes } from '../vault/scan/collectFromNotes';
 import { VaultError } from '../vault/VaultError';
 import { createAppThunk, createNotifyingThunk } from './createAppThunk';
 import { requireEnvironment, requireSession } from './session';
+import { resolveVault } from './vaultAccess';
 
 /** Rejects with `no_notes_app` if no installed app handles `obsidian://`. */
 export const openNote = createNotifyingThunk(
   'notes/openNote',
-  async (note: { path: string; heading?: string | null }, { extra }) => {
-    // A widget's link can arrive while the vault is still being resolved.
-    const { vault } = await extra.runtime.enqueueAccess(() =>
-      Promise.resolve(requireEnvironment(extra)),
-    );
+  async (note: { path: string; heading?: string | null }, api) => {
+    const { extra } = api;
+    // A widget's link can arrive before the launch has opened the vault.
+    if (extra.runtime.vault === null) await resolveVault(api);
+    const { vault } = requireEnvironment(extra);
     const url = createNoteUrl(vault.name, note.path, note.heading ?? null);
     if (!(await extra.linkOpener.openUrl(url))) {
       throw new VaultError('no_notes_app', note.path);

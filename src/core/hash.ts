@@ -1,12 +1,25 @@
-const FNV_OFFSET_BASIS = 0x811c9dc5 | 0;
-const FNV_PRIME = 0x01000193;
+const MULTIPLIER = 0x5bd1e995;
 
-/** 32-bit FNV-1a over UTF-16 code units, in base 36. It is not cryptographic. */
+/**
+ * A multiply-xorshift hash, as decimal digits. It is not cryptographic. Every
+ * task line is hashed without a JIT, so one round takes four code units, as
+ * digits in base 131: odd, and above every ASCII code.
+ */
 export function hashText(text: string): string {
   const { imul } = Math;
-  let hash = FNV_OFFSET_BASIS;
-  for (let index = 0, { length } = text; index < length; index++) {
-    hash = imul(hash ^ text.charCodeAt(index), FNV_PRIME);
+  const { length } = text;
+  const getCode = text.charCodeAt.bind(text);
+  let hash = length;
+  let index = 0;
+  for (; index < length % 4; index++) {
+    hash = imul(hash ^ (hash >>> 15) ^ getCode(index), MULTIPLIER);
   }
-  return (hash >>> 0).toString(36);
+  for (; index < length; index += 4) {
+    const block =
+      ((getCode(index) * 131 + getCode(index + 1)) * 131 + getCode(index + 2)) *
+        131 +
+      getCode(index + 3);
+    hash = imul(hash ^ (hash >>> 15) ^ block, MULTIPLIER);
+  }
+  return String(hash >>> 1);
 }

@@ -50,9 +50,8 @@ export function getDaysInMonth(year: number, month: number): number {
 
 export function isValidIsoDate(text: string): boolean {
   if (!ISO_DATE_PATTERN.test(text)) return false;
-  if (text.slice(8) <= '28') return true;
   const { year, month, day } = getDateParts(text);
-  return day <= getDaysInMonth(year, month);
+  return day <= 28 || day <= getDaysInMonth(year, month);
 }
 
 export function addDays(date: IsoDate, dayCount: number): IsoDate {

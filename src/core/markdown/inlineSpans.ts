@@ -18,7 +18,7 @@ const TOKEN_PATTERN = new RegExp(
     '`+',
     String.raw`!?\[\[[^[\]]+\]\]`,
     String.raw`!?\[|\]`,
-    String.raw`<[a-z]+:[^\s<>]+>`,
+    String.raw`<[a-z]+://[^\s<>]+>`,
     String.raw`https?://(?:${URL_CHARACTER}|\(${URL_CHARACTER}*\))+`,
   ].join('|'),
   'g',
@@ -142,4 +142,9 @@ export function maskSpans(text: string, spans: readonly InlineSpan[]): string {
       'x'.repeat(endIndex - startIndex);
   }
   return maskedText + text.slice(maskedText.length);
+}
+
+export function findFirstUrl(text: string): string | null {
+  if (!text.includes(':')) return null;
+  return findInlineSpans(text).find(span => span.url !== null)?.url ?? null;
 }

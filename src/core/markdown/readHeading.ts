@@ -9,18 +9,17 @@ export function readAtxHeading(
   line: string,
   lineIndex: number,
 ): HeadingBlock | null {
-  const marker = ATX_HEADING_PATTERN.exec(line)?.[1];
-  if (!marker) return null;
-  const text = line.trim().slice(marker.length);
+  const match = ATX_HEADING_PATTERN.exec(line);
+  if (!match) return null;
+  const text = line.slice(match[0].length).trim();
   return {
     kind: 'heading',
     lineIndex,
     endLineIndex: lineIndex + 1,
-    level: marker.length,
-    text: (text.endsWith('#')
-      ? text.replace(CLOSING_SEQUENCE_PATTERN, '')
-      : text
-    ).trim(),
+    level: match[1]?.length ?? 1,
+    text: text.endsWith('#')
+      ? text.replace(CLOSING_SEQUENCE_PATTERN, '').trimEnd()
+      : text,
   };
 }
 

@@ -1,20 +1,24 @@
-import { isBlankLine, LIST_ITEM_PATTERN, LIST_MARKER } from './linePrefix';
+import { LIST_MARKER } from './linePrefix';
 import { readCodeBlock } from './readCodeBlock';
 import { hasCommentDelimiter, readComment } from './readComment';
 import { readAtxHeading, readSetextHeading } from './readHeading';
-import type {
-  ChecklistItemBlock,
-  FrontMatterBlock,
-  MarkdownBlock,
-} from './types';
+import type { FrontMatterBlock, MarkdownBlock } from './types';
 
-const CHECKLIST_ITEM_PATTERN = new RegExp(
-  String.raw`^([\s>]*(?:${LIST_MARKER}\s+){1,32})\[(.)\](?!\S)`,
+/** A list item's prefix, then its status symbol or the start of a fence, if any. */
+const LIST_LINE_PATTERN = new RegExp(
+  String.raw`^([\s>]*(?:${LIST_MARKER}\s+){1,32})(?:\[(.)\](?!\S)|([\x60~]))?`,
   'u',
 );
 /** A line that starts with any other character is paragraph text. */
-const BLOCK_START_PATTERN = /^[\s\d>*+#`~=_-]/;
-const THEMATIC_BREAK_PATTERN = /^\s*[-*_]{3,}\s*$/;
+const BLOCK_START_CHARACTERS = new Set(' \t\u00A0>-*+0123456789#`~=_');
+const BLANK_OR_THEMATIC_BREAK_PATTERN = /^\s*(?:[-*_]{3,}\s*)?$/;
+const INDENTED_OR_QUOTED_PATTERN = /^[\s>]/;
+
+interface ScanState {
+  /** What a line of text would continue. A container is a list item or a quote. */
+  openBlock: 'none' | 'paragraph' | 'container';
+  isInList: boolean;
+}
 
 function isFrontMatterDelimiter(line: string | undefined): boolean {
   return line?.trimEnd() === '---';
@@ -29,84 +33,98 @@ function readFrontMatter(lines: readonly string[]): FrontMatterBlock | null {
   return { kind: 'front_matter', lineIndex: 0, endLineIndex: closingIndex + 1 };
 }
 
-function readChecklistItem(
-  line: string,
+function readParagraphLine(state: ScanState): null {
+  // Without a blank line above it, the text continues a list item or a quote.
+  if (state.openBlock === 'none') {
+    state.openBlock = 'paragraph';
+    state.isInList = false;
+  }
+  return null;
+}
+
+/** Reads the block that starts at `lineIndex`, if any, and updates `state`. */
+function readBlock(
+  lines: readonly string[],
   lineIndex: number,
-): ChecklistItemBlock | null {
-  const match = CHECKLIST_ITEM_PATTERN.exec(line);
-  if (!match) return null;
-  return {
-    kind: 'checklist_item',
-    lineIndex,
-    endLineIndex: lineIndex + 1,
-    prefix: match[1] ?? '',
-    statusSymbol: match[2] ?? '',
-  };
+  state: ScanState,
+): MarkdownBlock | null {
+  const line = lines[lineIndex] ?? '';
+  const firstCharacter = line[0] ?? '';
+  if (!BLOCK_START_CHARACTERS.has(firstCharacter))
+    return readParagraphLine(state);
+
+  const listItem = firstCharacter === '#' ? null : LIST_LINE_PATTERN.exec(line);
+  if (listItem) {
+    state.openBlock = 'container';
+    state.isInList = true;
+    const { 1: prefix = '', 2: statusSymbol, 3: fenceStart } = listItem;
+    if (statusSymbol !== undefined) {
+      return {
+        kind: 'checklist_item',
+        lineIndex,
+        endLineIndex: lineIndex + 1,
+        prefix,
+        statusSymbol,
+      };
+    }
+    return fenceStart === undefined
+      ? null
+      : readCodeBlock(lines, lineIndex, true);
+  }
+
+  const heading =
+    readAtxHeading(line, lineIndex) ??
+    (state.openBlock === 'paragraph'
+      ? readSetextHeading(lines, lineIndex)
+      : null);
+  if (heading) {
+    state.openBlock = 'none';
+    state.isInList = false;
+    return heading;
+  }
+
+  const codeBlock = readCodeBlock(lines, lineIndex, state.isInList);
+  if (codeBlock || BLANK_OR_THEMATIC_BREAK_PATTERN.test(line)) {
+    state.openBlock = 'none';
+    return codeBlock;
+  }
+  if (!INDENTED_OR_QUOTED_PATTERN.test(line)) return readParagraphLine(state);
+  state.openBlock = 'container';
+  return null;
 }
 
 /**
  * Finds, in order, the front matter, fenced code and comments of a note, and
  * the headings and checklist items outside them. `lines` comes from `splitLines`.
+ * A caller that has searched the note for comments can skip the search by line.
  */
-export function scanBlocks(lines: readonly string[]): MarkdownBlock[] {
+export function scanBlocks(
+  lines: readonly string[],
+  mayHaveComments = true,
+): MarkdownBlock[] {
   const frontMatter = readFrontMatter(lines);
   const blocks: MarkdownBlock[] = frontMatter ? [frontMatter] : [];
-  let previousLineKind: 'blank' | 'paragraph' | 'container' = 'blank';
-  let isInList = false;
+  const state: ScanState = { openBlock: 'none', isInList: false };
 
-  for (
-    let index = frontMatter?.endLineIndex ?? 0;
-    index < lines.length;
-    index++
-  ) {
-    const line = lines[index];
+  let lineIndex = frontMatter?.endLineIndex ?? 0;
+  while (lineIndex < lines.length) {
+    const line = lines[lineIndex];
     if (!line) {
-      previousLineKind = 'blank';
+      state.openBlock = 'none';
+      lineIndex++;
       continue;
     }
-
-    let block: MarkdownBlock | null = null;
-    if (!BLOCK_START_PATTERN.test(line)) {
-      if (previousLineKind === 'blank') {
-        previousLineKind = 'paragraph';
-        isInList = false;
-      }
-    } else if ((block = readChecklistItem(line, index))) {
-      previousLineKind = 'container';
-      isInList = true;
-    } else if (
-      (block =
-        readAtxHeading(line, index) ??
-        (previousLineKind === 'paragraph'
-          ? readSetextHeading(lines, index)
-          : null))
-    ) {
-      previousLineKind = 'blank';
-      isInList = false;
-    } else {
-      const isListItem = LIST_ITEM_PATTERN.test(line);
-      isInList ||= isListItem;
-      block = readCodeBlock(lines, index, isInList);
-      if (block || isBlankLine(line) || THEMATIC_BREAK_PATTERN.test(line)) {
-        previousLineKind = 'blank';
-      } else if (isListItem || /^[\s>]/.test(line)) {
-        previousLineKind = 'container';
-      } else if (previousLineKind === 'blank') {
-        previousLineKind = 'paragraph';
-        isInList = false;
-      }
-    }
-
+    const block = readBlock(lines, lineIndex, state);
     if (block) blocks.push(block);
     const comment =
-      block?.kind !== 'code' && hasCommentDelimiter(line)
-        ? readComment(lines, index)
+      mayHaveComments && block?.kind !== 'code' && hasCommentDelimiter(line)
+        ? readComment(lines, lineIndex)
         : null;
     if (comment) {
       blocks.push(comment);
-      previousLineKind = 'blank';
+      state.openBlock = 'none';
     }
-    index = ((comment ?? block)?.endLineIndex ?? index + 1) - 1;
+    lineIndex = (comment ?? block)?.endLineIndex ?? lineIndex + 1;
   }
   return blocks;
 }

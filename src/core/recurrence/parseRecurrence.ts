@@ -36,6 +36,7 @@ const WORKING_WEEKDAY_INDEXES = [0, 1, 2, 3, 4];
 export function findRecurrenceText(text: string): string | null {
   const ruleText = RULE_PATTERN.exec(text)?.[0];
   if (ruleText === undefined) return null;
+  if (ruleText === text) return text;
   return RULE_CONTINUATION_PATTERN.test(text.slice(ruleText.length))
     ? null
     : ruleText;

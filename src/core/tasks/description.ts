@@ -2,14 +2,27 @@ import { splitTrailingTags } from './tags';
 import type { TaskLine } from './taskLine';
 
 const CLOSING_PUNCTUATION_PATTERN = /^[.,;:!?)]/;
-const IRREGULAR_TAG_SPACING_PATTERN = /\s #|[^\S ]#/;
 
 function joinText(left: string, right: string): string {
   const text = right.trim();
-  if (!left || !text) return left + text;
+  if (left === '') return text;
+  if (text === '') return left;
   return CLOSING_PUNCTUATION_PATTERN.test(right)
     ? left + text
     : `${left} ${text}`;
+}
+
+function removeFieldText({ body, fields }: TaskLine): string {
+  let text = '';
+  let bodyIndex = 0;
+  for (let index = 0, field; (field = fields[index]); index++) {
+    const isAfterOneSpace =
+      field.startIndex === bodyIndex + 1 && body[bodyIndex] === ' ';
+    if (!isAfterOneSpace)
+      text = joinText(text, body.slice(bodyIndex, field.startIndex));
+    bodyIndex = field.endIndex;
+  }
+  return bodyIndex < body.length ? joinText(text, body.slice(bodyIndex)) : text;
 }
 
 function removeWholeWord(text: string, word: string): string {
@@ -29,20 +42,23 @@ function removeWholeWord(text: string, word: string): string {
   return joinText(result, text.slice(keptIndex));
 }
 
-/** The body without its fields, and without `globalFilter` where it is a whole word. */
-export function getDescription(
-  { body, fields }: TaskLine,
-  globalFilter: string | null,
-): string {
-  let text = '';
-  let bodyIndex = 0;
-  for (const { startIndex, endIndex } of fields) {
-    text = joinText(text, body.slice(bodyIndex, startIndex));
-    bodyIndex = endIndex;
-  }
-  text = joinText(text, body.slice(bodyIndex));
-  if (globalFilter) text = removeWholeWord(text, globalFilter);
-  if (!IRREGULAR_TAG_SPACING_PATTERN.test(text)) return text;
+/** Puts one plain space before each trailing tag, as the Tasks plugin does. */
+function respaceTrailingTags(text: string): string {
+  const isIrregular =
+    text.includes('#') &&
+    (text.includes('  #') || text.includes('\t#') || text.includes('\u00A0#'));
+  if (!isIrregular) return text;
   const { leadingText, trailingTags } = splitTrailingTags(text);
   return joinText(leadingText, trailingTags.join(' '));
+}
+
+/** The body without its fields, and without `globalFilter` where it is a whole word. */
+export function getDescription(
+  line: TaskLine,
+  globalFilter: string | null,
+): string {
+  const text = removeFieldText(line);
+  return respaceTrailingTags(
+    globalFilter ? removeWholeWord(text, globalFilter) : text,
+  );
 }

@@ -3,6 +3,19 @@ import type { DateField, Priority, TaskFormat } from './types';
 export type FieldName =
   DateField | 'priority' | 'recurrence' | 'id' | 'dependsOn' | 'onCompletion';
 
+const DATE_FIELDS = new Set<FieldName>([
+  'due',
+  'scheduled',
+  'start',
+  'created',
+  'done',
+  'cancelled',
+]);
+
+export function isDateField(name: FieldName): name is DateField {
+  return DATE_FIELDS.has(name);
+}
+
 export const PRIORITY_EMOJI: Record<Exclude<Priority, 'none'>, string> = {
   highest: '🔺',
   high: '⏫',

@@ -1,12 +1,14 @@
+import { isValidIsoDate } from '../dates/isoDate';
 import type { InlineSpan } from '../markdown/inlineSpans';
 import { findRecurrenceText } from '../recurrence/parseRecurrence';
 import {
   FIELD_EMOJI,
   FIELD_SYNTAX,
   type FieldName,
+  isDateField,
   PRIORITY_EMOJI,
 } from './fieldSyntax';
-import type { TaskFormat } from './types';
+import type { DateField, TaskFormat } from './types';
 
 export interface TaskField {
   name: FieldName;
@@ -16,82 +18,82 @@ export interface TaskField {
   endIndex: number;
   /** As written, except that a priority emoji gives the priority's name. */
   value: string;
+  /** For a date field: whether the date is impossible, such as 30 February. */
+  isInvalidDate: boolean;
 }
 
 interface FieldReader {
   name: FieldName;
-  /** Sticky. It matches from the end of the marker and captures the value. */
-  pattern: RegExp;
+  /** Sticky; captures the value. Null for a date or a priority emoji. */
+  valuePattern: RegExp | null;
   /** The value of a marker that takes none. */
   fixedValue?: string;
 }
 
-const VARIATION_SELECTOR = String.raw`[\uFE0E\uFE0F]?`;
-const ID = String.raw`[\w-]+`;
-const DATE = String.raw`\d{4}-\d\d-\d\d`;
-const TIME = String.raw`T\d\d:\d\d(?::\d\d)?`;
 // In "⛔ Do not enter" and "🏁 delete old files" the emoji is decoration.
 const NOT_PROSE = String.raw`(?![a-z]+\s+[a-z])`;
-const DATE_VALUE = String.raw`(?=(?:\[\[)?(${DATE}))(?:${DATE}(?:${TIME})?(?!\d)|\[\[${DATE}\]\])`;
-
-const VALUE_PATTERNS: Record<FieldName, string> = {
-  id: `${NOT_PROSE}(${ID})`,
-  dependsOn: String.raw`${NOT_PROSE}(${ID}(?:\s*,\s*${ID})*)`,
+const VALUE_PATTERNS: Record<Exclude<FieldName, DateField>, string> = {
+  id: String.raw`${NOT_PROSE}([\w-]+)`,
+  dependsOn: String.raw`${NOT_PROSE}([\w-]+(?:\s*,\s*[\w-]+)*)`,
   priority: `(${Object.keys(PRIORITY_EMOJI).join('|')})`,
   recurrence: String.raw`([a-z\d](?:[a-z\d\s,!-]*[a-z\d,!])?)`,
   onCompletion: String.raw`${NOT_PROSE}(keep|delete)\b`,
-  created: DATE_VALUE,
-  start: DATE_VALUE,
-  scheduled: DATE_VALUE,
-  due: DATE_VALUE,
-  cancelled: DATE_VALUE,
-  done: DATE_VALUE,
 };
 
-const EMOJI_READERS = new Map<string, FieldReader>();
-/** Keyed by the opening bracket and the lower-case key, such as `[due`. */
-const DATAVIEW_READERS = new Map<string, FieldReader>();
-
-function createReader(name: FieldName, source: string): FieldReader {
-  return { name, pattern: new RegExp(source, 'iy') };
-}
-
+/** Keyed by emoji and by lower-case Dataview key. */
+const READERS = new Map<string, FieldReader>();
 for (const name of Object.keys(FIELD_SYNTAX) as FieldName[]) {
   const { emoji, dataviewKey } = FIELD_SYNTAX[name];
-  const value = String.raw`\s*${VALUE_PATTERNS[name]}`;
-  const key = dataviewKey.toLowerCase();
-  const emojiReader = createReader(name, VARIATION_SELECTOR + value);
-  for (const marker of emoji) EMOJI_READERS.set(marker, emojiReader);
-  DATAVIEW_READERS.set(
-    `[${key}`,
-    createReader(name, String.raw`${value}\s*\](?:\s*,)?`),
-  );
-  DATAVIEW_READERS.set(
-    `(${key}`,
-    createReader(name, String.raw`${value}\s*\)(?:\s*,)?`),
-  );
+  const valuePattern = isDateField(name)
+    ? null
+    : new RegExp(String.raw`\s*${VALUE_PATTERNS[name]}`, 'iy');
+  for (const key of [...emoji, dataviewKey.toLowerCase()])
+    READERS.set(key, { name, valuePattern });
 }
-for (const [priority, marker] of Object.entries(PRIORITY_EMOJI)) {
-  EMOJI_READERS.set(marker, {
-    ...createReader('priority', VARIATION_SELECTOR),
-    fixedValue: priority,
-  });
+for (const [fixedValue, emoji] of Object.entries(PRIORITY_EMOJI)) {
+  READERS.set(emoji, { name: 'priority', valuePattern: null, fixedValue });
 }
 
+/** Exists in every year, so that most dates need no further validation. */
+const COMMON_MONTH_AND_DAY = String.raw`(?:0[1-9]|1[0-2])-(?:0[1-9]|1\d|2[0-8])`;
+const DATE = String.raw`\d{4}-\d\d-\d\d`;
+const TIME = String.raw`(?:T\d\d:\d\d(?::\d\d)?)`;
+/**
+ * An emoji or a Dataview key, with the plain or linked date after it, if any.
+ * Most fields are dates, and without a JIT a second match costs as much as this.
+ */
 const MARKER_PATTERN = new RegExp(
-  String.raw`${FIELD_EMOJI.join('|')}|[[(]\s*([A-Za-z]+)::`,
+  String.raw`(?:(${FIELD_EMOJI.join('|')})[\uFE0E\uFE0F]?|[[(]\s*([A-Za-z]+)::)` +
+    String.raw`(?:\s*(?:(?:(\d{4}-${COMMON_MONTH_AND_DAY})|(${DATE}))${TIME}?(?!\d)|\[\[(${DATE})\]\]))?`,
   'g',
 );
+const SQUARE_BRACKET_END_PATTERN = /\s*\](?:\s*,)?/y;
+const ROUND_BRACKET_END_PATTERN = /\s*\)(?:\s*,)?/y;
+
+function includeClosingBracket(
+  field: TaskField,
+  body: string,
+): TaskField | null {
+  const pattern =
+    body[field.startIndex] === '['
+      ? SQUARE_BRACKET_END_PATTERN
+      : ROUND_BRACKET_END_PATTERN;
+  pattern.lastIndex = field.endIndex;
+  if (!pattern.test(body)) return null;
+  field.endIndex = pattern.lastIndex;
+  return field;
+}
 
 /** An emoji rule has no closing bracket, so its end depends on its words. */
-function trimEmojiRecurrence(field: TaskField, body: string): TaskField | null {
+function excludeTextAfterRule(
+  field: TaskField,
+  body: string,
+): TaskField | null {
   const ruleText = findRecurrenceText(field.value);
   if (ruleText !== null) {
-    return {
-      ...field,
-      value: ruleText,
-      endIndex: field.endIndex - field.value.length + ruleText.length,
-    };
+    field.endIndex -= field.value.length - ruleText.length;
+    field.value = ruleText;
+    return field;
   }
   if (/^every\b/i.test(field.value)) return field;
   const isDecoration =
@@ -100,26 +102,37 @@ function trimEmojiRecurrence(field: TaskField, body: string): TaskField | null {
 }
 
 function readField(body: string, marker: RegExpExecArray): TaskField | null {
-  const { 0: markerText, 1: key, index: startIndex } = marker;
-  const reader =
-    key === undefined
-      ? EMOJI_READERS.get(markerText)
-      : DATAVIEW_READERS.get(markerText.charAt(0) + key.toLowerCase());
+  const emoji = marker[1];
+  const reader = READERS.get(emoji ?? marker[2]?.toLowerCase() ?? '');
   if (!reader) return null;
-  const { name, pattern, fixedValue } = reader;
-  pattern.lastIndex = startIndex + markerText.length;
-  const match = pattern.exec(body);
-  if (!match) return null;
+  const { name, valuePattern, fixedValue } = reader;
+  const startIndex = marker.index;
+  let endIndex = startIndex + marker[0].length;
+  const unvalidatedDate = marker[4] ?? marker[5];
+  let value = marker[3] ?? unvalidatedDate;
+
+  if (fixedValue) {
+    // A date after a priority emoji is text.
+    if (value) endIndex = startIndex + marker[0].search(/[\s\d[]/);
+    value = fixedValue;
+  } else if (valuePattern) {
+    valuePattern.lastIndex = value ? body.indexOf(value, startIndex) : endIndex;
+    value = valuePattern.exec(body)?.[1];
+    endIndex = valuePattern.lastIndex;
+  }
+  if (value === undefined) return null;
+
   const field: TaskField = {
     name,
-    format: key === undefined ? 'emoji' : 'dataview',
+    format: emoji ? 'emoji' : 'dataview',
     startIndex,
-    endIndex: pattern.lastIndex,
-    value: fixedValue ?? match[1] ?? '',
+    endIndex,
+    value,
+    isInvalidDate:
+      unvalidatedDate !== undefined && !isValidIsoDate(unvalidatedDate),
   };
-  return name === 'recurrence' && key === undefined
-    ? trimEmojiRecurrence(field, body)
-    : field;
+  if (!emoji) return includeClosingBracket(field, body);
+  return name === 'recurrence' ? excludeTextAfterRule(field, body) : field;
 }
 
 /** The fields of a task's `body` that start outside `spans`, in order. */
@@ -129,15 +142,17 @@ export function findFields(
 ): TaskField[] {
   const fields: TaskField[] = [];
   let spanIndex = 0;
-  MARKER_PATTERN.lastIndex = 0;
-  for (let marker; (marker = MARKER_PATTERN.exec(body));) {
-    while ((spans[spanIndex]?.endIndex ?? Infinity) <= marker.index)
-      spanIndex++;
-    if ((spans[spanIndex]?.startIndex ?? Infinity) <= marker.index) continue;
-    const field = readField(body, marker);
-    if (!field) continue;
-    fields.push(field);
-    MARKER_PATTERN.lastIndex = field.endIndex;
+  let bodyIndex = 0;
+  while (bodyIndex < body.length) {
+    MARKER_PATTERN.lastIndex = bodyIndex;
+    const marker = MARKER_PATTERN.exec(body);
+    if (!marker) break;
+    let span = spans[spanIndex];
+    while (span && span.endIndex <= marker.index) span = spans[++spanIndex];
+    const field =
+      span && span.startIndex <= marker.index ? null : readField(body, marker);
+    if (field) fields.push(field);
+    bodyIndex = field ? field.endIndex : marker.index + 1;
   }
   return fields;
 }

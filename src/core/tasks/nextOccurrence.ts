@@ -71,7 +71,7 @@ export function createNextOccurrence(
   const dayOffset = getDayDifference(nextDate, referenceDate);
   for (const name of names) {
     const field = getField(nextLine, name);
-    if (!field || !isValidIsoDate(field.value)) continue;
+    if (!field || field.isInvalidDate) continue;
     const movedDate = addDays(field.value, dayOffset);
     if (!isValidIsoDate(movedDate)) return null;
     nextLine = setDateField(nextLine, name, movedDate, field.format);

@@ -1,7 +1,8 @@
-import { isValidIsoDate } from '../dates/isoDate';
 import { hashText } from '../hash';
 import { assertLineLength, assertNoteSize } from '../limits';
+import { findFirstUrl } from '../markdown/inlineSpans';
 import { splitLines } from '../markdown/lines';
+import { hasCommentDelimiter } from '../markdown/readComment';
 import { scanBlocks } from '../markdown/scanBlocks';
 import type { ChecklistItemBlock } from '../markdown/types';
 import { findRecurrenceText } from '../recurrence/parseRecurrence';
@@ -10,21 +11,30 @@ import { getFilenameDate } from './filenameDate';
 import type { TaskField } from './findFields';
 import { getStatusDefinition, TASK_STATUS_BY_TYPE } from './statuses';
 import { findTags } from './tags';
-import { getField, getTaskFormat, parseTaskLine } from './taskLine';
+import { getTaskFormat, parseTaskLine } from './taskLine';
 import type { Priority, Task, TaskContext } from './types';
 
+const IRREGULAR_SPACE_PATTERN = /\s{2,}|[^\S ]/g;
 const EMPTY_LIST: readonly never[] = [];
 /** Indentation after the last quote marker and its one optional space. */
 const SUB_ITEM_PATTERN = /^(?:[\s>]*> |[\s>]*>(?! ))?\s+[^\s>]/;
-const START_FIELDS = ['due', 'scheduled', 'start'] as const;
 
-function assignField(task: Task, { name, value }: TaskField): void {
+function isScheduleField({ name }: TaskField): boolean {
+  return name === 'due' || name === 'scheduled' || name === 'start';
+}
+
+function assignField(
+  task: Task,
+  { name, value, isInvalidDate }: TaskField,
+): void {
   switch (name) {
     case 'priority':
       task.priority = value.toLowerCase() as Priority;
       break;
     case 'recurrence':
-      task.recurrence = findRecurrenceText(value)?.replace(/\s+/g, ' ') ?? null;
+      task.recurrence =
+        findRecurrenceText(value)?.replace(IRREGULAR_SPACE_PATTERN, ' ') ??
+        null;
       break;
     case 'id':
       task.dependencyId = value;
@@ -35,14 +45,14 @@ function assignField(task: Task, { name, value }: TaskField): void {
     case 'onCompletion':
       break;
     default:
-      task[name] = isValidIsoDate(value) ? value : null;
-      if (task[name] === null || task.invalidDateFields.length > 0) {
+      task[name] = isInvalidDate ? null : value;
+      if (isInvalidDate || task.invalidDateFields !== EMPTY_LIST) {
         const otherNames = task.invalidDateFields.filter(
           other => other !== name,
         );
-        task.invalidDateFields = task[name]
-          ? otherNames
-          : [name, ...otherNames];
+        task.invalidDateFields = isInvalidDate
+          ? [name, ...otherNames]
+          : otherNames;
       }
   }
 }
@@ -57,7 +67,7 @@ function parseTask(
   const line = parseTaskLine(rawLine, item);
   const lineHash = hashText(rawLine);
   const text = getDescription(line, context.globalFilter);
-  const tags = findTags(text);
+
   const status = getStatusDefinition(item.statusSymbol, context.customStatuses);
   const task: Task = {
     id: `${path}:${item.lineIndex}:${lineHash}`,
@@ -78,25 +88,36 @@ function parseTask(
     cancelled: null,
     invalidDateFields: EMPTY_LIST,
     priority: 'none',
-    tags: context.globalFilter
-      ? tags.filter(tag => tag !== context.globalFilter)
-      : tags,
+    tags: findTags(text),
     recurrence: null,
     format: getTaskFormat(line, context.defaultFormat),
-    link: line.spans.find(span => span.url !== null)?.url ?? null,
+    link: findFirstUrl(text),
     dependencyId: null,
     dependsOn: EMPTY_LIST,
-    isSubItem: SUB_ITEM_PATTERN.test(item.prefix),
+    isSubItem: item.prefix.length > 2 && SUB_ITEM_PATTERN.test(item.prefix),
   };
   // From right to left, so that the leftmost of duplicate fields counts.
-  for (const field of [...line.fields].reverse()) assignField(task, field);
-  if (
-    context.filenameDate &&
-    !START_FIELDS.some(name => getField(line, name))
-  ) {
+  for (let index = line.fields.length - 1; index >= 0; index--)
+    assignField(task, line.fields[index] as TaskField);
+  if (context.globalFilter)
+    task.tags = task.tags.filter(tag => tag !== context.globalFilter);
+  if (context.filenameDate && !line.fields.some(isScheduleField)) {
     task.scheduled = getFilenameDate(path, context.filenameDate);
   }
   return task;
+}
+
+/** Rules out most notes without tasks, far faster than a scan of their lines. */
+function mayHaveCheckbox(content: string): boolean {
+  for (
+    let index = content.indexOf('[');
+    index !== -1;
+    index = content.indexOf('[', index + 1)
+  ) {
+    // An emoji as the status symbol takes two code units.
+    if (content[index + 2] === ']' || content[index + 3] === ']') return true;
+  }
+  return false;
 }
 
 /** @throws LimitError if the note, or one of its task lines, is too long. */
@@ -106,10 +127,12 @@ export function parseNote(
   context: TaskContext,
 ): Task[] {
   assertNoteSize(path, content);
+  if (!mayHaveCheckbox(content)) return [];
   const lines = splitLines(content);
   const tasks: Task[] = [];
   let heading: string | null = null;
-  for (const block of scanBlocks(lines)) {
+  const blocks = scanBlocks(lines, hasCommentDelimiter(content));
+  for (let index = 0, block; (block = blocks[index]); index++) {
     if (block.kind === 'heading') heading = block.text || null;
     if (block.kind !== 'checklist_item') continue;
     const rawLine = lines[block.lineIndex] ?? '';

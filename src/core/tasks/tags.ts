@@ -1,5 +1,6 @@
 const TAG = String.raw`#[^\s!@#$%^&*(),.?":{}|<>]+`;
-const TAG_PATTERN = new RegExp(TAG, 'g');
+const TAG_PATTERN = new RegExp(String.raw`(?:^|\s)${TAG}`, 'g');
+const NO_TAGS: readonly string[] = [];
 const WHOLE_TAG_PATTERN = new RegExp(`^${TAG}$`);
 
 /** Whether all of `word` is one tag, including its `#`. */
@@ -8,14 +9,11 @@ export function isTag(word: string): boolean {
 }
 
 /** In order, with duplicates. A tag starts the text or follows whitespace. */
-export function findTags(text: string): string[] {
-  const tags: string[] = [];
-  TAG_PATTERN.lastIndex = text.indexOf('#');
-  if (TAG_PATTERN.lastIndex === -1) return tags;
-  for (let match; (match = TAG_PATTERN.exec(text));) {
-    if (text.charAt(match.index - 1).trim() === '') tags.push(match[0]);
-  }
-  return tags;
+export function findTags(text: string): readonly string[] {
+  const firstIndex = text.indexOf('#');
+  if (firstIndex === -1) return NO_TAGS;
+  const matches = text.slice(Math.max(firstIndex - 1, 0)).match(TAG_PATTERN);
+  return matches?.map(match => match.trimStart()) ?? NO_TAGS;
 }
 
 /** Splits trimmed `text` into the tags at its end and the text before them. */

@@ -1,75 +1,61 @@
-import { findInlineSpans, type InlineSpan } from '../markdown/inlineSpans';
+import { findInlineSpans } from '../markdown/inlineSpans';
 import type { ChecklistItemBlock } from '../markdown/types';
-import type { FieldName } from './fieldSyntax';
+import { type FieldName, isDateField } from './fieldSyntax';
 import { findFields, type TaskField } from './findFields';
-import type { DateField, TaskFormat } from './types';
+import type { TaskFormat } from './types';
 
 /** A task's line in parts. `formatTaskLine` joins them to the same text. */
 export interface TaskLine {
   prefix: string;
   statusSymbol: string;
-  /** The whitespace after the checkbox. */
+  /** The whitespace between the checkbox and the body. */
   separator: string;
   /** The description and the fields. */
   body: string;
   /** The block id with the whitespace before it, or the empty string. */
   blockId: string;
   trailingWhitespace: string;
-  /** Their indexes, like those of `spans`, refer to `body`. */
+  /** Their indexes refer to `body`. */
   fields: TaskField[];
-  spans: readonly InlineSpan[];
 }
 
+const SPAN_END_PATTERN = /`|\)|>|\][\](]/g;
+const NO_SPANS = [] as const;
 const BLOCK_ID_PATTERN = /\s\^[A-Za-z\d-]+$/;
-const DATE_FIELDS = new Set<FieldName>([
-  'due',
-  'scheduled',
-  'start',
-  'created',
-  'done',
-  'cancelled',
-]);
-const NO_SPANS: readonly InlineSpan[] = [];
 
-export function isDateField(name: FieldName): name is DateField {
-  return DATE_FIELDS.has(name);
-}
-
-function findBodySpans(body: string): readonly InlineSpan[] {
-  // Most bodies have none, and these searches cost far less than the scan.
-  const mayHaveSpans =
-    body.includes('[[') ||
-    body.includes('](') ||
-    body.includes('/') ||
-    body.includes('`') ||
-    body.includes('<');
-  return mayHaveSpans ? findInlineSpans(body) : NO_SPANS;
+/** Fields usually follow every link and code span, so that the scan for those can be skipped. */
+function findBodyFields(body: string): TaskField[] {
+  const fields = findFields(body, NO_SPANS);
+  const firstIndex = fields[0]?.startIndex;
+  if (firstIndex === undefined) return fields;
+  SPAN_END_PATTERN.lastIndex = firstIndex;
+  return SPAN_END_PATTERN.test(body)
+    ? findFields(body, findInlineSpans(body))
+    : fields;
 }
 
 export function parseTaskLine(
   line: string,
   { prefix, statusSymbol }: Pick<ChecklistItemBlock, 'prefix' | 'statusSymbol'>,
 ): TaskLine {
-  const afterCheckbox = line.slice(prefix.length + statusSymbol.length + 2);
-  const trimmedText = afterCheckbox.trimEnd();
-  const blockIdIndex = trimmedText.includes('^')
-    ? trimmedText.search(BLOCK_ID_PATTERN)
+  const checkboxEndIndex = prefix.length + statusSymbol.length + '[]'.length;
+  const trimmedLine = line.trimEnd();
+  const blockIdIndex = line.includes('^')
+    ? trimmedLine.search(BLOCK_ID_PATTERN)
     : -1;
-  const paddedBody =
-    blockIdIndex === -1
-      ? trimmedText
-      : trimmedText.slice(0, blockIdIndex).trimEnd();
-  const body = paddedBody.trimStart();
-  const spans = findBodySpans(body);
+  const lineToBodyEnd =
+    blockIdIndex === -1 ? trimmedLine : line.slice(0, blockIdIndex).trimEnd();
+  const bodyEndIndex = lineToBodyEnd.length;
+  const body = line.slice(checkboxEndIndex, bodyEndIndex).trimStart();
   return {
     prefix,
     statusSymbol,
-    separator: paddedBody.slice(0, paddedBody.length - body.length),
+    separator: line.slice(checkboxEndIndex, bodyEndIndex - body.length),
     body,
-    blockId: trimmedText.slice(paddedBody.length),
-    trailingWhitespace: afterCheckbox.slice(trimmedText.length),
-    fields: findFields(body, spans),
-    spans,
+    blockId: blockIdIndex === -1 ? '' : trimmedLine.slice(bodyEndIndex),
+    trailingWhitespace:
+      trimmedLine === line ? '' : line.slice(trimmedLine.length),
+    fields: findBodyFields(body),
   };
 }
 
@@ -91,9 +77,10 @@ export function getTaskFormat(
   { fields }: TaskLine,
   defaultFormat: TaskFormat,
 ): TaskFormat {
-  const field =
-    fields.find(({ name }) => name === 'due') ??
-    fields.find(({ name }) => isDateField(name)) ??
-    fields[0];
-  return field?.format ?? defaultFormat;
+  let dateFormat: TaskFormat | undefined;
+  for (let index = 0, field; (field = fields[index]); index++) {
+    if (field.name === 'due') return field.format;
+    if (!dateFormat && isDateField(field.name)) dateFormat = field.format;
+  }
+  return dateFormat ?? fields[0]?.format ?? defaultFormat;
 }

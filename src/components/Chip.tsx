@@ -10,6 +10,8 @@ interface ChipProps {
   /** A chip without `label` shows only its icon and needs `accessibilityLabel`. */
   label?: string;
   icon?: IconName;
+  /** Makes the chip a radio button. */
+  isSelected?: boolean;
   tone?: Tone;
   onPress: () => void;
   accessibilityLabel?: string;
@@ -24,7 +26,8 @@ const HIT_SLOP = { top: VERTICAL_MARGIN, bottom: VERTICAL_MARGIN };
 export function Chip({
   label,
   icon,
-  tone = 'neutral',
+  isSelected,
+  tone = isSelected ? 'primary' : 'neutral',
   onPress,
   accessibilityLabel = label,
   dismissAction,
@@ -35,6 +38,8 @@ export function Chip({
   return (
     <View style={[styles.chip, { backgroundColor: colors[container] }]}>
       <Touchable
+        role={isSelected === undefined ? 'button' : 'radio'}
+        aria-checked={isSelected}
         aria-label={accessibilityLabel}
         hitSlop={HIT_SLOP}
         onPress={onPress}

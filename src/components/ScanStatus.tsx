@@ -3,7 +3,7 @@ import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { refreshVault } from '../store/refreshVault';
 import {
   selectHasLoadedTasks,
-  selectIsRefreshing,
+  selectRefreshErrorMessage,
   selectScanProgress,
 } from '../store/taskSelectors';
 import { Banner } from './Banner';
@@ -14,7 +14,7 @@ export function ScanStatus() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const hasLoadedTasks = useAppSelector(selectHasLoadedTasks);
-  const isRefreshing = useAppSelector(selectIsRefreshing);
+  const errorMessage = useAppSelector(selectRefreshErrorMessage);
   const progress = useAppSelector(selectScanProgress);
   if (progress) {
     const { scannedCount, totalCount } = progress;
@@ -26,12 +26,12 @@ export function ScanStatus() {
     );
   }
   if (hasLoadedTasks) return null;
-  return isRefreshing ? (
+  return errorMessage === null ? (
     <Progress label={t('tasks.scan.started')} />
   ) : (
     <Banner
       tone="error"
-      message={t('tasks.scan.failed')}
+      message={errorMessage}
       action={{
         label: t('common.retry'),
         onPress: () => void dispatch(refreshVault()),

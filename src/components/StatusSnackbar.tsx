@@ -8,6 +8,7 @@ import {
   type Notice,
 } from '../store/feedbackSlice';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
+import { shareNotePath } from '../store/noteThunks';
 import { refreshVault } from '../store/refreshVault';
 import { Snackbar } from './Snackbar';
 import { UndoBar } from './task/UndoBar';
@@ -36,19 +37,26 @@ function NoticeBar({ notice }: { notice: Notice }) {
     return () => clearTimeout(timer);
   }, [dispatch]);
 
-  const refreshAction = {
-    label: t('tasks.refresh'),
-    onPress: () => {
-      dispatch(noticeDismissed());
-      void dispatch(refreshVault());
-    },
-  };
-  const canRefresh =
-    notice.code === 'task_changed' || notice.code === 'vault_unreachable';
+  function getActions() {
+    const { code, path } = notice;
+    if (code === 'task_changed' || code === 'vault_unreachable') {
+      const onPress = () => {
+        dispatch(noticeDismissed());
+        void dispatch(refreshVault());
+      };
+      return [{ label: t('tasks.refresh'), onPress }];
+    }
+    if (code === 'no_notes_app' && path) {
+      const onPress = () => void dispatch(shareNotePath(path));
+      return [{ label: t('tasks.sharePath'), onPress }];
+    }
+    return [];
+  }
+
   return (
     <Snackbar
       message={notice.message}
-      actions={canRefresh ? [refreshAction] : []}
+      actions={getActions()}
       onDismiss={() => dispatch(noticeDismissed())}
     />
   );

@@ -4,7 +4,10 @@ import { Calendar, type CalendarProps } from '../calendar/Calendar';
 import { Sheet, type SheetProps } from './Sheet';
 
 type DateSheetProps = Omit<CalendarProps, 'today'> &
-  Pick<SheetProps, 'isOpen' | 'title' | 'onClose' | 'children' | 'footer'>;
+  Pick<
+    SheetProps,
+    'isOpen' | 'title' | 'onClose' | 'onHidden' | 'children' | 'footer'
+  >;
 
 /** `children` appear above the calendar. A selection calls `onClose`, then `onSelect`. */
 export function DateSheet({

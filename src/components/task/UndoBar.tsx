@@ -14,15 +14,7 @@ import { undoLastChange } from '../../store/taskThunks';
 import { UNDO_DURATION_MS } from '../../vault/editNote';
 import { useServices } from '../ServicesContext';
 import { Snackbar } from '../Snackbar';
-
-const MAX_TITLE_LENGTH = 48;
-
-function truncateTitle(title: string): string {
-  const characters = [...title];
-  return characters.length > MAX_TITLE_LENGTH
-    ? `${characters.slice(0, MAX_TITLE_LENGTH).join('').trimEnd()}…`
-    : title;
-}
+import { truncateTitle } from './truncateTitle';
 
 function describeChange(
   { task, action, warning }: LastChange,

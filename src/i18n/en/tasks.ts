@@ -23,10 +23,10 @@ export const tasks = {
       'Completed “{{text}}”. Its repeat rule can’t be read, so no next task was added.',
   },
   refresh: 'Refresh',
+  sharePath: 'Share path',
   scan: {
     started: 'Reading your notes…',
     progress: 'Reading your notes: {{scannedCount}} of {{totalCount}}',
-    failed: 'Your notes couldn’t be read.',
   },
   list: {
     editView: 'Edit view',

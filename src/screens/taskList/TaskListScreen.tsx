@@ -22,6 +22,7 @@ import {
 } from '../../store/taskSelectors';
 import { spacing } from '../../theme/metrics';
 import { COMPACT_MAX_FONT_SCALE } from '../../theme/typography';
+import { MissingViewScreen } from '../viewEditor/MissingViewScreen';
 
 const NO_GROUPS: TaskGroup[] = [];
 
@@ -35,21 +36,7 @@ export function TaskListScreen({
   const result = useAppSelector(state => selectViewResult(state, viewId));
   const hasLoadedTasks = useAppSelector(selectHasLoadedTasks);
 
-  if (!view || !result) {
-    return (
-      <Screen header={<BarHeader />}>
-        <EmptyState
-          icon="views"
-          title={t('tasks.list.missingTitle')}
-          message={t('tasks.list.missingMessage')}
-          action={{
-            label: t('tasks.list.showViews'),
-            onPress: () => navigation.popTo('Home', { screen: 'Views' }),
-          }}
-        />
-      </Screen>
-    );
-  }
+  if (!view || !result) return <MissingViewScreen />;
 
   const editAction = {
     label: t('tasks.list.editView'),

@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 import { ListCard } from '../../components/ListCard';
 import { ListRow } from '../../components/ListRow';
-import { ConfirmSheet } from '../../components/sheet/ConfirmSheet';
 import { Sheet } from '../../components/sheet/Sheet';
 import type { View } from '../../core/views/types';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectViews } from '../../store/settingsSlice';
 import { deleteView, moveView } from '../../store/settingsThunks';
+import { DeleteViewSheet } from '../viewEditor/DeleteViewSheet';
 import { ReorderableList } from './reorder/ReorderableList';
 import type { ScrollViewRef } from './reorder/useAutoScroll';
 import { ViewCard } from './ViewCard';
@@ -87,17 +87,10 @@ export function ViewCards({ scrollRef }: { scrollRef: ScrollViewRef }) {
             ))}
         </ListCard>
       </Sheet>
-      <ConfirmSheet
-        isOpen={viewToDelete !== null}
-        title={t('viewList.deleteTitle', { name: viewToDelete?.name ?? '' })}
-        message={t('viewList.deleteMessage')}
-        confirmLabel={t('viewList.deleteConfirm')}
-        isDestructive
+      <DeleteViewSheet
+        view={viewToDelete}
         onClose={() => setViewToDelete(null)}
-        onConfirm={() => {
-          if (viewToDelete) void dispatch(deleteView(viewToDelete.id));
-          setViewToDelete(null);
-        }}
+        onConfirm={view => void dispatch(deleteView(view.id))}
       />
     </>
   );

@@ -1,8 +1,10 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { previewCapture } from '../core/capture/previewCapture';
+import { getParentPath } from '../core/paths';
 import type { Task } from '../core/tasks/types';
+import { isDirectoryInScope, isNoteInScope } from '../vault/scope';
 import type { RootState } from './createStore';
-import { selectCaptureSettings } from './settingsSlice';
+import { selectCaptureSettings, selectSettings } from './settingsSlice';
 import { selectAllTasks, selectTaskContext } from './taskSelectors';
 
 export const selectDraft = (state: RootState) => state.capture.draft;
@@ -18,6 +20,16 @@ export const selectCapturePreview = createSelector(
   [selectDraft, selectCaptureSettings, selectTaskContext],
   previewCapture,
 );
+
+/** The directory to include so that captured tasks show in views, if one must be. */
+export function selectOutOfScopeDirectory(state: RootState): string | null {
+  const { destination } = selectCapturePreview(state);
+  const scope = selectSettings(state);
+  if (!destination || isNoteInScope(scope, destination.path)) return null;
+  return isDirectoryInScope(scope, destination.directory)
+    ? getParentPath(destination.path)
+    : destination.directory;
+}
 
 /** The recently captured tasks as their notes now have them, newest first. */
 export const selectJustAddedTasks = createSelector(

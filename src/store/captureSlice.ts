@@ -67,6 +67,8 @@ const captureSlice = createSlice({
     draftChanged(state, action: PayloadAction<CaptureDraft>) {
       state.draft = action.payload;
       state.saveError = null;
+      // With the keyboard open, the confirmation would cover the next preview.
+      state.confirmedCapture = null;
     },
     draftOpened(state, action: PayloadAction<CaptureDraft>) {
       setDrafts(state, [action.payload, state.draft, ...state.heldDrafts]);

@@ -1,4 +1,5 @@
 import { nanoid } from '@reduxjs/toolkit';
+import { getHeadingText } from '../core/capture/insertTaskLine';
 import { writeCapture } from '../vault/capture/writeCapture';
 import { undoNoteEdit } from '../vault/editNote';
 import { updateDrafts } from './captureDraftThunks';
@@ -55,7 +56,7 @@ export const saveCapture = createAppThunk(
             path,
             edit,
             templateProblem,
-            heading: destination.heading,
+            heading: getHeadingText(destination.heading ?? '') || null,
             taskText: task.text,
           }),
         ),

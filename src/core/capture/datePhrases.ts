@@ -82,7 +82,7 @@ function createRule(
   source: string,
   getDate: PhraseRule['getDate'],
 ): PhraseRule {
-  const spacedSource = `(?:due )?${source}`.replaceAll(' ', String.raw`\s+`);
+  const spacedSource = source.replaceAll(' ', String.raw`\s+`);
   return { pattern: new RegExp(spacedSource + WORD_END, 'iy'), getDate };
 }
 
@@ -101,10 +101,7 @@ const PHRASE_RULES = [
     String.raw`in (\d{1,3}|a|${NUMBER_WORDS.join('|')}) (day|week|month|year)s?`,
     getOffsetDate,
   ),
-  createRule(
-    String.raw`${PREPOSITION}(\d{4}-\d\d-\d\d)`,
-    ([date]) => date ?? null,
-  ),
+  createRule(String.raw`(\d{4}-\d\d-\d\d)`, ([date]) => date ?? null),
   createRule(
     `${PREPOSITION}(?:${WEEKDAY},? )?${DAY} (?:of )?${MONTH}${YEAR}`,
     ([, ...parts], today) => getCalendarDate(parts, today),

@@ -1,14 +1,12 @@
 import { isValidIsoDate } from '../dates/isoDate';
 import type { IsoDate } from '../dates/types';
 import { findInlineSpans } from '../markdown/inlineSpans';
-import {
-  findRecurrenceText,
-  parseRecurrence,
-} from '../recurrence/parseRecurrence';
+import { parseRecurrence } from '../recurrence/parseRecurrence';
 import { findFields, type TaskField } from '../tasks/findFields';
 import { findTags } from '../tasks/tags';
 import type { Priority } from '../tasks/types';
 import { readDatePhrase, WORD_END } from './datePhrases';
+import { readRepeatPhrase } from './repeatPhrases';
 import type { CaptureToken, TextRange } from './types';
 import { collapseWhitespace, maskRanges, splitWords, type Word } from './words';
 
@@ -16,10 +14,8 @@ const PRIORITY_PATTERN = new RegExp(
   `^!(highest|high|medium|lowest|low)${WORD_END}`,
   'i',
 );
-const WORD_END_PATTERN = new RegExp(`^${WORD_END}`);
 /** After one of these, a weekday names something else: "the sun", "last Friday". */
-const DETERMINER_PATTERN = /^(?:a|the|my|our|your|last|every)$/i;
-const MAX_RULE_LENGTH = 160;
+const DETERMINER_PATTERN = /^(?:a|the|my|our|your|last|every|other)$/i;
 
 type Candidate = CaptureToken & { isAmbiguous?: boolean };
 
@@ -48,15 +44,6 @@ function toFieldToken(field: TaskField): CaptureToken | [] {
   return [];
 }
 
-function readRepeat(text: string, startIndex: number): string | null {
-  const followingText = text.slice(startIndex, startIndex + MAX_RULE_LENGTH);
-  const ruleText = findRecurrenceText(followingText);
-  return ruleText !== null &&
-    WORD_END_PATTERN.test(followingText.slice(ruleText.length))
-    ? ruleText
-    : null;
-}
-
 function readCandidate(
   text: string,
   word: Word,
@@ -81,10 +68,14 @@ function readCandidate(
     return { ...createRange(value.length + 1), kind: 'priority', value };
   }
   if (word.text.toLowerCase() === 'every') {
-    const rule = readRepeat(text, startIndex);
-    if (rule === null) return null;
-    const value = collapseWhitespace(rule).replace(/^every/i, 'every');
-    return { ...createRange(rule.length), kind: 'repeat', value };
+    const phrase = readRepeatPhrase(text, startIndex, today);
+    return (
+      phrase && {
+        ...createRange(phrase.length),
+        kind: 'repeat',
+        value: phrase.rule,
+      }
+    );
   }
   const phrase = readDatePhrase(text, startIndex, today);
   if (!phrase) return null;

@@ -7,7 +7,8 @@ const WEB_URL_PATTERN = /^https?:\/\/\S+$/i;
 const LINKABLE_URL_PATTERN =
   /^(?!javascript:|vbscript:|data:)[a-z][a-z\d+.-]*:/i;
 
-function createTextDraft(sharedText: string): CaptureDraft {
+/** A draft whose words are all literal. */
+export function createTextDraft(sharedText: string): CaptureDraft {
   const text = collapseWhitespace(sharedText);
   if (text === '') return EMPTY_DRAFT;
   return {
@@ -21,15 +22,18 @@ function createLinkDraft(link: CaptureLink): CaptureDraft {
   return { ...EMPTY_DRAFT, link };
 }
 
+/** For display: without the web scheme, `www.` and a final slash. */
+export function shortenUrl(url: string): string {
+  return collapseWhitespace(url).replace(/^https?:\/\/(www\.)?|\/$/gi, '');
+}
+
 function createPageDraft(url: string, title: string): CaptureDraft {
   if (!LINKABLE_URL_PATTERN.test(url))
     return createTextDraft(`${title} ${url}`);
   return createLinkDraft({
     kind: 'page',
     url,
-    title:
-      title ||
-      collapseWhitespace(url).replace(/^https?:\/\/(www\.)?|\/$/gi, ''),
+    title: title || shortenUrl(url),
   });
 }
 

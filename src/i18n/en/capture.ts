@@ -3,6 +3,7 @@ export const capture = {
   fieldLabel: 'New task',
   placeholder: 'Call the dentist fri #health',
   linkPlaceholder: 'Add a date, tag or priority',
+  mailMessage: 'Mail message',
   removeLink: 'Remove link',
   save: 'Save task',
   justAdded: 'Just added',
@@ -17,16 +18,13 @@ export const capture = {
     keepAsText: 'Keep “{{words}}” as text',
     suggestTag: 'Use {{tag}}',
   },
-  pickers: {
-    today: 'Today',
-    tomorrow: 'Tomorrow',
-    next_week: 'Next week',
-    removeDate: 'Remove date',
-    removeTag: 'Remove tag',
-    tagPlaceholder: 'Find or create a tag',
-    noRepeat: 'Doesn’t repeat',
-    repeatPlaceholder: 'Or type a rule, like every 3 days',
+  removeField: {
+    date: 'Remove date',
+    tag: 'Remove tag',
+    repeat: 'Don’t repeat',
   },
+  tagPlaceholder: 'Find or create a tag',
+  repeatPlaceholder: 'Type a rule, like every 3 days',
   preview: {
     title: 'Will be written',
     underHeading: 'Under “{{heading}}”',
@@ -50,6 +48,7 @@ export const capture = {
       'Checkline doesn’t look in “{{directory}}”, so tasks saved there won’t show in your views.',
     rootOutOfScope:
       'Checkline doesn’t look at the top level of your vault, so tasks saved there won’t show in your views.',
+    clear: 'Clear',
     include: 'Include',
     mailPermissionDenied:
       'Checkline can’t read the selected message. Allow it to control Mail in System Settings › Privacy & Security › Automation.',
@@ -78,14 +77,13 @@ export const capture = {
     headingPlaceholder: 'Find or name a heading',
     inboxPath: 'Note',
     inboxHint: 'Its path in your vault, such as Inbox or Projects/Inbox.',
-    chooseNote: 'Choose a note',
-    exampleDaily: 'Today’s tasks go to',
-    exampleInbox: 'Tasks go to',
-    dailyExplanation:
-      'A missing note is created from your daily note template, and a missing heading is added at its end.',
-    inboxExplanation:
-      'The note is created with your first task if it’s missing.',
-    constantPattern: 'This name doesn’t change from day to day.',
+    chooseNote: 'Choose a note with tasks',
+    example: { daily: 'Today’s tasks go to', inbox: 'Tasks go to' },
+    explanation: {
+      daily:
+        'A missing note is created, from your daily note template if you have one. A missing heading is added at the end.',
+      inbox: 'If the note is missing, your first task creates it.',
+    },
     problems: {
       missing_name: 'Enter a name for the note.',
       outside_vault: 'Enter a path inside your vault.',

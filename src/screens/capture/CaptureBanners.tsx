@@ -1,0 +1,111 @@
+import { useTranslation } from 'react-i18next';
+import { Banner } from '../../components/Banner';
+import { EMPTY_DRAFT } from '../../core/capture/draft';
+import { formatCaptureProblem } from '../../i18n/captureLabels';
+import { updateDrafts } from '../../store/captureDraftThunks';
+import {
+  selectCaptureError,
+  selectCapturePreview,
+  selectHeldDraft,
+  selectOutOfScopeDirectory,
+} from '../../store/captureSelectors';
+import { draftChanged, draftSwitched } from '../../store/captureSlice';
+import { saveCapture } from '../../store/captureThunks';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { includeDirectory } from '../../store/settingsThunks';
+import { useCaptureRoute } from './useSharedItem';
+
+export function LinkNoticeBanner() {
+  const { t } = useTranslation();
+  const { params, navigation } = useCaptureRoute();
+  if (params?.notice !== 'mail_permission_denied') return null;
+  return (
+    <Banner
+      tone="warning"
+      icon="mail"
+      message={t('capture.notices.mailPermissionDenied')}
+      action={{
+        label: t('common.dismiss'),
+        onPress: () => navigation.replaceParams({}),
+      }}
+    />
+  );
+}
+
+/** Why the draft cannot be saved, or why saving it failed. */
+export function ProblemBanner() {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const error = useAppSelector(selectCaptureError);
+  const problem = useAppSelector(state => selectCapturePreview(state).problem);
+
+  const problemMessage = formatCaptureProblem(problem);
+  if (problemMessage) {
+    const clearAction = {
+      label: t('capture.notices.clear'),
+      onPress: () => dispatch(updateDrafts(draftChanged(EMPTY_DRAFT))),
+    };
+    return (
+      <Banner
+        tone="error"
+        message={problemMessage}
+        action={problem === 'too_long' ? clearAction : undefined}
+      />
+    );
+  }
+  if (!error) return null;
+  const missingDirectory =
+    error.code === 'directory_not_found' ? error.path : undefined;
+  return (
+    <Banner
+      tone="error"
+      message={error.message}
+      action={{
+        label: t(
+          missingDirectory ? 'capture.notices.createDirectory' : 'common.retry',
+        ),
+        onPress: () => void dispatch(saveCapture({ missingDirectory })),
+      }}
+    />
+  );
+}
+
+export function ScopeBanner() {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const directory = useAppSelector(selectOutOfScopeDirectory);
+  if (directory === null) return null;
+  return (
+    <Banner
+      tone="warning"
+      message={
+        directory === ''
+          ? t('capture.notices.rootOutOfScope')
+          : t('capture.notices.outOfScope', { directory })
+      }
+      action={{
+        label: t('capture.notices.include'),
+        onPress: () => void dispatch(includeDirectory(directory)),
+      }}
+    />
+  );
+}
+
+export function HeldDraftBanner() {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const draft = useAppSelector(selectHeldDraft);
+  if (!draft) return null;
+  const text = draft.link?.title ?? draft.text.trim();
+  return (
+    <Banner
+      tone="primary"
+      icon="capture"
+      message={t('capture.notices.heldDraft', { text })}
+      action={{
+        label: t('capture.notices.switchDraft'),
+        onPress: () => dispatch(updateDrafts(draftSwitched())),
+      }}
+    />
+  );
+}

@@ -1,0 +1,77 @@
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { ListCard } from '../../components/ListCard';
+import { Screen } from '../../components/Screen';
+import { TitleHeader } from '../../components/ScreenHeader';
+import { SectionLabel } from '../../components/SectionLabel';
+import { TaskRow } from '../../components/task/TaskRow';
+import {
+  selectCapturePreview,
+  selectIsSavingCapture,
+  selectJustAddedTasks,
+} from '../../store/captureSelectors';
+import { saveCapture } from '../../store/captureThunks';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { CaptureComposer } from './CaptureComposer';
+import {
+  HeldDraftBanner,
+  LinkNoticeBanner,
+  ProblemBanner,
+  ScopeBanner,
+} from './CaptureBanners';
+import { PreviewCard } from './PreviewCard';
+import { SavedSnackbar } from './SavedSnackbar';
+import { useSharedItem } from './useSharedItem';
+
+export function CaptureScreen() {
+  const { t } = useTranslation();
+  useSharedItem();
+  return (
+    <Screen
+      header={<TitleHeader title={t('capture.title')} />}
+      overlay={<SavedSnackbar />}
+    >
+      <LinkNoticeBanner />
+      <CaptureComposer />
+      <ProblemBanner />
+      <SectionLabel>{t('capture.preview.title')}</SectionLabel>
+      <PreviewCard />
+      <SaveButton />
+      <ScopeBanner />
+      <HeldDraftBanner />
+      <JustAddedList />
+    </Screen>
+  );
+}
+
+function SaveButton() {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const hasProblem = useAppSelector(
+    state => selectCapturePreview(state).problem !== null,
+  );
+  return (
+    <Button
+      label={t('capture.save')}
+      isDisabled={hasProblem}
+      isLoading={useAppSelector(selectIsSavingCapture)}
+      onPress={() => void dispatch(saveCapture({}))}
+    />
+  );
+}
+
+function JustAddedList() {
+  const { t } = useTranslation();
+  const tasks = useAppSelector(selectJustAddedTasks);
+  if (tasks.length === 0) return null;
+  return (
+    <>
+      <SectionLabel>{t('capture.justAdded')}</SectionLabel>
+      <ListCard>
+        {tasks.map(task => (
+          <TaskRow key={task.id} task={task} />
+        ))}
+      </ListCard>
+    </>
+  );
+}

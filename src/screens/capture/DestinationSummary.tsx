@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { IconTile } from '../../components/IconTile';
+import type { CaptureDestination } from '../../core/capture/types';
+import { formatDestinationDetail } from '../../i18n/captureLabels';
+import { spacing } from '../../theme/metrics';
+
+interface DestinationSummaryProps {
+  /** `null` if the settings name no valid note. */
+  destination: CaptureDestination | null;
+  action?: ReactNode;
+}
+
+export function DestinationSummary({
+  destination,
+  action,
+}: DestinationSummaryProps) {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.row}>
+      {destination ? (
+        <IconTile icon={destination.dailyDate ? 'dailyNote' : 'inbox'} />
+      ) : (
+        <IconTile icon="warning" tone="warning" />
+      )}
+      <View style={styles.labels}>
+        <AppText variant="bodyStrong">
+          {destination?.path ?? t('capture.preview.noDestination')}
+        </AppText>
+        {destination && (
+          <AppText variant="caption" color="onSurfaceVariant">
+            {formatDestinationDetail(destination)}
+          </AppText>
+        )}
+      </View>
+      {action}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  labels: { flex: 1 },
+});

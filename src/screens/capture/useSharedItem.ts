@@ -1,0 +1,53 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import { useNavigation, useRoute } from '@react-navigation/native';
+import { useEffect } from 'react';
+import {
+  createSharedDraft,
+  createTextDraft,
+} from '../../core/capture/sharedItem';
+import type { CaptureDraft } from '../../core/capture/types';
+import type { CaptureParams, HomeTabParamList } from '../../navigation/types';
+import { updateDrafts } from '../../store/captureDraftThunks';
+import { draftOpened } from '../../store/captureSlice';
+import { useAppDispatch } from '../../store/hooks';
+
+type CaptureProps = BottomTabScreenProps<HomeTabParamList, 'Capture'>;
+
+export function useCaptureRoute() {
+  return {
+    params: useRoute<CaptureProps['route']>().params,
+    navigation: useNavigation<CaptureProps['navigation']>(),
+  };
+}
+
+function createDraft({
+  text,
+  url,
+  title,
+  messageId,
+}: CaptureParams): CaptureDraft {
+  if (!url && !messageId) {
+    return createSharedDraft({ kind: 'text', text: text || title || '' });
+  }
+  const itemDraft = createSharedDraft(
+    url
+      ? { kind: 'page', url, title: title ?? null }
+      : { kind: 'mail', messageId: messageId ?? '', subject: title ?? '' },
+  );
+  const words = [itemDraft.text, text === url ? '' : text].join(' ');
+  return { ...createTextDraft(words), link: itemDraft.link };
+}
+
+/** Opens the item of a `checkline://capture` link as a draft. It never saves. */
+export function useSharedItem(): void {
+  const dispatch = useAppDispatch();
+  const { params, navigation } = useCaptureRoute();
+
+  useEffect(() => {
+    const { notice, ...itemParams } = params ?? {};
+    if (Object.keys(itemParams).length === 0) return;
+    dispatch(updateDrafts(draftOpened(createDraft(itemParams))));
+    // Otherwise the same link would change nothing the second time.
+    navigation.replaceParams({ notice });
+  }, [dispatch, navigation, params]);
+}

@@ -13,7 +13,6 @@ const index = createSearchIndex(
     ],
     'Work.md': ['- [ ] Learn C++ (basics)'],
   }),
-  VIEW_CONTEXT,
 );
 
 test.each([
@@ -29,7 +28,7 @@ test.each([
   ['punctuation literally', 'c++ (', ['Learn C++ (basics)']],
   ['nothing for blank text', '  ', []],
 ])('finds %s', (_, searchText, expectedTexts) => {
-  expect(searchTasks(index, searchText).map(task => task.text)).toEqual(
-    expectedTexts,
-  );
+  expect(
+    searchTasks(index, searchText, VIEW_CONTEXT).map(task => task.text),
+  ).toEqual(expectedTexts);
 });

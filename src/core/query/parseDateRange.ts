@@ -22,7 +22,7 @@ const NOON_OFFSET = 12 * 60 * 60 * 1000;
 
 const RELATIVE_PERIOD_PATTERN =
   /^(?:the )?(last|this|next) (week|month|quarter|year)$/;
-const NUMBERED_PERIOD_PATTERN = /^(\d{4})(?:-(\d\d)|-Q([1-4])|-W(\d\d))?$/;
+const NUMBERED_PERIOD_PATTERN = /^(\d{4})(?:-(\d\d)|-Q([1-4])|-W(\d\d))?$/i;
 /** Words that can stand around a date without changing its meaning. */
 const FILLER_PATTERN = /\b(?:date|is|on|in|the|between|and|from)\b|[\s,."']/gi;
 

@@ -6,12 +6,9 @@ import { createDefaultSortKeys } from './sortKeys';
 
 export type SearchIndex = readonly { task: Task; foldedText: string }[];
 
-/** Does the sorting and text folding once, so that a keystroke only filters. */
-export function createSearchIndex(
-  tasks: readonly Task[],
-  context: TaskContext,
-): SearchIndex {
-  return sortTasks(tasks, createDefaultSortKeys(context)).map(task => ({
+/** Folds each task's text once, instead of once for each search. */
+export function createSearchIndex(tasks: readonly Task[]): SearchIndex {
+  return tasks.map(task => ({
     task,
     foldedText: foldText(
       `${task.text}\n${task.heading ?? ''}\n${removeNoteExtension(task.path)}`,
@@ -20,14 +17,19 @@ export function createSearchIndex(
 }
 
 /** Returns the tasks whose text, heading or path contain every word of `searchText`. */
-export function searchTasks(index: SearchIndex, searchText: string): Task[] {
+export function searchTasks(
+  index: SearchIndex,
+  searchText: string,
+  context: TaskContext,
+): Task[] {
   const words = foldText(searchText).match(/\S+/g);
   if (!words) return [];
-  return words
+  const tasks = words
     .reduce(
       (entries, word) =>
         entries.filter(entry => entry.foldedText.includes(word)),
       index,
     )
     .map(entry => entry.task);
+  return sortTasks(tasks, createDefaultSortKeys(context));
 }

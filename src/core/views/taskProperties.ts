@@ -31,7 +31,7 @@ export function getFileName(task: Task): string {
   return getBaseName(task.path);
 }
 
-export function getNoteName(task: Task): string {
+export function getNoteName(task: Pick<Task, 'path'>): string {
   return removeNoteExtension(getBaseName(task.path));
 }
 

@@ -33,3 +33,15 @@ test.each([new TypeError('x is undefined'), null, { code: 'toString' }])(
     expect(formatErrorMessage(error)).toBe(GENERIC_MESSAGE);
   },
 );
+
+test('an error at the root names the vault, not an empty path', () => {
+  expect(formatErrorMessage(new VaultError('io_error', ''))).toBe(
+    'Your vault folder can’t be reached right now.',
+  );
+});
+
+test('the line limit has a thousands separator', () => {
+  expect(
+    formatErrorMessage({ code: 'line_too_long', path: 'Log.md' }),
+  ).toContain('10,000');
+});

@@ -1,5 +1,6 @@
 import { refreshVault } from '../../src/store/refreshVault';
 import { loadScopeForm, saveScope } from '../../src/store/scopeThunks';
+import { selectPhase } from '../../src/store/sessionSlice';
 import { chooseVault } from '../../src/store/sessionThunks';
 import {
   selectSettingsProblem,
@@ -16,6 +17,7 @@ import {
   getViewNames,
   launchStore,
 } from '../../test/createTestStore';
+import { failPath } from '../../test/createTestVault';
 
 const PLUGIN_PATH = '.obsidian/plugins/obsidian-tasks-plugin/data.json';
 
@@ -94,6 +96,24 @@ test('setup leaves an invalid file as it is and reports it', async () => {
     'settings_invalid',
   );
 });
+
+test.each([
+  ['createDirectory', '.taskwidgets'],
+  ['createFile', SETTINGS_PATH],
+] as const)(
+  'a failure of %s during the first save stays in the setup',
+  async (method, path) => {
+    const services = createTestServices();
+    const store = await launchStore(services);
+    await store.dispatch(chooseVault());
+    const { values } = await store.dispatch(loadScopeForm()).unwrap();
+    failPath(services.vaultFs, method, path, 'permission_denied');
+    await expect(
+      store.dispatch(saveScope(values)).unwrap(),
+    ).rejects.toMatchObject({ code: 'permission_denied' });
+    expect(selectPhase(store.getState())).toBe('setup');
+  },
+);
 
 test('acceptance check 8: lines without the global filter never appear', async () => {
   const files = { 'Home.md': '- [ ] #task Pay rent\n- [ ] Milk' };

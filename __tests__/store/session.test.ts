@@ -199,6 +199,21 @@ describe('losing the vault', () => {
     expect(selectWelcomeNotice(store.getState())).toBe('access_lost');
   });
 
+  test('an unmounted volume does not empty the vault or its plugin settings', async () => {
+    const { store, vaultFs } = await createReadyStore({
+      files: {
+        ...files,
+        '.obsidian/plugins/obsidian-tasks-plugin/data.json':
+          '{"useFilenameAsScheduledDate": true}',
+      },
+    });
+    for (const path of vaultFs.getPaths()) vaultFs.removeFile(path);
+    jest.spyOn(vaultFs, 'listDirectory').mockResolvedValue([]);
+    await store.dispatch(refreshVault());
+    expect(getTaskTexts(store)).toEqual(ALL_TEXTS);
+    expect(selectNotice(store.getState())?.code).toBe('vault_unreachable');
+  });
+
   test('a temporary failure keeps the tasks and says so', async () => {
     const { store, vaultFs } = await createReadyStore({ files });
     failPath(vaultFs, 'listDirectory', '', 'io_error');

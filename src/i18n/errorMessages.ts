@@ -7,6 +7,7 @@ import {
 import { errors } from './en/errors';
 
 const BYTES_PER_MEGABYTE = 1024 * 1024;
+const ACCESS_ERROR_CODES = ['not_found', 'permission_denied', 'io_error'];
 
 interface CodedError {
   code: keyof typeof errors;
@@ -25,6 +26,9 @@ export function formatErrorMessage(error: unknown): string {
   const { code, path = '', key = '' } = error;
   if (code === 'settings_invalid' && key) {
     return t('errors.invalidSettingsKey', { key });
+  }
+  if (path === '' && ACCESS_ERROR_CODES.includes(code)) {
+    return t('errors.vault_unreachable');
   }
   return t(`errors.${code}`, {
     path,

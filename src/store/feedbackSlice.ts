@@ -28,6 +28,7 @@ export interface Notice {
   message: string;
   /** The error's code, such as `task_changed`. */
   code?: string;
+  path?: string;
 }
 
 interface FeedbackState {
@@ -48,8 +49,8 @@ const feedbackSlice = createSlice({
       state.lastChange = null;
     },
     noticeShown: {
-      prepare: ({ message, code }: Omit<Notice, 'id'>) => ({
-        payload: { id: nanoid(), message, code },
+      prepare: ({ message, code, path }: Omit<Notice, 'id'>) => ({
+        payload: { id: nanoid(), message, code, path },
       }),
       reducer(state, action: PayloadAction<Notice>) {
         state.notice = action.payload;

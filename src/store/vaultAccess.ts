@@ -31,7 +31,8 @@ async function openVault(api: ThunkApi, vault: Vault): Promise<void> {
       readCachedConfig(appGroupStore),
     )) ?? (await loadConfig(api, refreshConfig));
   if (config === null) return startSetup(api, vault);
-  await loadTasks(api);
+  // The refresh that follows reads the cache again and reports a failure.
+  await loadTasks(api).catch(() => false);
   api.dispatch(vaultOpened({ vaultName: vault.name }));
 }
 

@@ -17,7 +17,7 @@ export const errors = {
   undo_expired: 'It’s too late to undo that change.',
   note_too_large: '“{{path}}” is larger than the limit of {{maxNoteSize}} MB.',
   line_too_long:
-    '“{{path}}” has a task longer than the limit of {{maxLineLength}} characters.',
+    '“{{path}}” has a task longer than the limit of {{maxLineLength, number}} characters.',
   directory_too_deep:
     '“{{path}}” is nested deeper than the limit of {{maxDirectoryDepth}} folders.',
   directory_not_found: 'The folder “{{path}}” isn’t in your vault.',
@@ -31,7 +31,5 @@ export const errors = {
   pasted_text_invalid:
     'The clipboard doesn’t hold Checkline settings. Copy them on your other device first.',
   no_notes_app: 'No notes app opened “{{path}}”. Is Obsidian installed?',
-  unreadableRecurrence:
-    'Done, but its repeat rule couldn’t be read, so no next task was added.',
   unknown: 'Something went wrong. Try again.',
 } as const;

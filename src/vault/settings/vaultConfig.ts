@@ -61,7 +61,7 @@ export async function readCachedConfig(
   return parseConfig(await readCacheEntry(store, CONFIG_KEY));
 }
 
-export type SettingsFileState =
+type SettingsFileState =
   | { settings: VaultSettings; problem: null }
   | { settings: null; problem: VaultProblem };
 
@@ -78,6 +78,13 @@ export async function readSettingsFile(
   } catch (error) {
     return { settings: null, problem: toVaultProblem(error, SETTINGS_PATH) };
   }
+}
+
+function hasRootEntries(fs: VaultFs): Promise<boolean> {
+  return fs.listDirectory('').then(
+    entries => entries.length > 0,
+    () => false,
+  );
 }
 
 /**
@@ -97,6 +104,10 @@ export async function refreshConfig(
       readTasksPluginSettings(vault.fs).catch(() => null),
       readDailyNoteSettings(vault.fs).catch(() => null),
     ]);
+    // In an unreachable vault every file seems deleted, the plugin's too.
+    if (lastGood && file.problem && !(await hasRootEntries(vault.fs))) {
+      return { content: null, config: lastGood };
+    }
     const settings = file.settings ?? fallbackSettings ?? lastGood?.settings;
     if (!settings) return { content: null, config: null };
     const config: VaultConfig = {

@@ -1,15 +1,43 @@
 import { StyleSheet, View } from 'react-native';
 import { radius } from '../../theme/metrics';
-import type { ActionPane, WidgetMetrics } from '../../widgets/WidgetModel';
+import type {
+  ActionPane,
+  WidgetButton,
+  WidgetMetrics,
+} from '../../widgets/WidgetModel';
 import { BadgeView, ButtonView, HeaderButtonView } from './WidgetControls';
 import { WidgetText } from './WidgetText';
 
 interface ActionPaneViewProps {
   pane: ActionPane;
   metrics: WidgetMetrics;
+  /** A narrow pane fits two labels in a row, without their icons. */
+  isNarrow: boolean;
 }
 
-export function ActionPaneView({ pane, metrics }: ActionPaneViewProps) {
+export function ActionPaneView({
+  pane,
+  metrics,
+  isNarrow,
+}: ActionPaneViewProps) {
+  const { moveButtons, otherButtons } = pane;
+
+  function renderRow(buttons: WidgetButton[], isTall: boolean) {
+    return (
+      <View style={[styles.row, isTall && styles.tallRow]}>
+        {buttons.map(button => (
+          <ButtonView
+            key={button.icon}
+            button={button}
+            metrics={metrics}
+            isLabelOnly={isNarrow}
+            style={[styles.tile, isTall && styles.tallTile]}
+          />
+        ))}
+      </View>
+    );
+  }
+
   return (
     <View style={styles.pane}>
       <View style={styles.header}>
@@ -23,26 +51,15 @@ export function ActionPaneView({ pane, metrics }: ActionPaneViewProps) {
         {pane.badge && <BadgeView badge={pane.badge} metrics={metrics} />}
         <HeaderButtonView button={pane.closeButton} metrics={metrics} />
       </View>
-      <View style={[styles.buttonRow, styles.moveRow]}>
-        {pane.moveButtons.map(button => (
-          <ButtonView
-            key={button.icon}
-            button={button}
-            metrics={metrics}
-            style={[styles.tile, styles.moveTile]}
-          />
-        ))}
-      </View>
-      <View style={[styles.buttonRow, styles.otherRow]}>
-        {pane.otherButtons.map(button => (
-          <ButtonView
-            key={button.icon}
-            button={button}
-            metrics={metrics}
-            style={styles.tile}
-          />
-        ))}
-      </View>
+      {isNarrow ? (
+        <>
+          {renderRow(moveButtons.slice(0, 2), false)}
+          {renderRow(moveButtons.slice(2), false)}
+        </>
+      ) : (
+        renderRow(moveButtons, true)
+      )}
+      {renderRow(otherButtons, false)}
     </View>
   );
 }
@@ -51,9 +68,8 @@ const styles = StyleSheet.create({
   pane: { flex: 1, gap: 6 },
   header: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   title: { flex: 1 },
-  buttonRow: { flexDirection: 'row', gap: 6 },
-  moveRow: { flex: 3, maxHeight: 88 },
-  otherRow: { flex: 2, maxHeight: 56 },
+  row: { flex: 2, flexDirection: 'row', gap: 6, maxHeight: 56 },
+  tallRow: { flex: 3, maxHeight: 88 },
   tile: { flex: 1, borderRadius: radius.control },
-  moveTile: { flexDirection: 'column' },
+  tallTile: { flexDirection: 'column' },
 });

@@ -1,1 +1,100 @@
-export const subscription = {} as const;
+export const subscription = {
+  status: {
+    inactiveTitle: 'Subscribe to use widgets',
+    inactiveDetail: 'Views and capture stay free',
+    trialTitle: 'Widgets · free trial',
+    trialDetail_zero: 'Ends today',
+    trialDetail_one: '{{count}} day left',
+    trialDetail_other: '{{count}} days left',
+    activeTitle: 'Widgets · subscribed',
+    renewsOn: 'Renews on {{date}}',
+    endsOn: 'Ends on {{date}}',
+    renewsYearly: 'Renews yearly',
+    doesNotRenew: 'Won’t renew',
+  },
+  paywall: {
+    title: 'Your tasks, one glance away',
+    activeTitle: 'Your widgets are ready',
+    widgetsTitle: {
+      apple: 'Home and Lock Screen widgets',
+      android: 'Home screen widgets',
+    },
+    widgetsDetail: 'Complete, move and undo without opening an app.',
+    devicesTitle: {
+      apple: 'iPhone, iPad and Mac',
+      android: 'Android phones and tablets',
+    },
+    devicesDetail: {
+      apple: 'One subscription covers every device on your Apple Account.',
+      android:
+        'One subscription covers every Android device on your Google Account.',
+    },
+    planName: 'Checkline Widgets',
+    price: '{{price}} a year',
+    startsOn: 'Starts {{date}}. Cancel any time.',
+    startsToday: 'Billed today. Cancel any time.',
+    weekBadge: 'First week free',
+    daysBadge: '{{count}} days free',
+    startWeek: 'Start free week',
+    startTrial: 'Start free trial',
+    subscribe: 'Subscribe',
+    loading: 'Asking the store for the price…',
+    renewal: 'Renews yearly until cancelled. Views and capture stay free.',
+    terms: 'Terms',
+    privacy: 'Privacy',
+  },
+  restore: 'Restore',
+  restorePurchase: 'Restore purchase',
+  manage: 'Manage subscription',
+  result: {
+    purchased: 'Thank you. Widgets now show your tasks.',
+    pending:
+      'Your purchase is waiting for approval. Widgets turn on as soon as it goes through.',
+    cancelled: 'Purchase cancelled. You weren’t charged.',
+    restored: 'Your subscription is restored.',
+    nothingToRestore: 'This store account has no subscription to restore.',
+    unreachable: 'Can’t reach the store. Check your connection and try again.',
+    failed: 'The store couldn’t finish that. Please try again.',
+  },
+  addWidget: {
+    title: 'Add a widget',
+    size: 'Widget size',
+    sizes: {
+      small: 'Small',
+      medium: 'Medium',
+      large: 'Large',
+      extraLarge: 'Extra large',
+      lockScreen: 'Lock Screen',
+    },
+    descriptions: {
+      small: 'Your next tasks in one square.',
+      medium: 'Tasks with their dates, and + to capture.',
+      large: 'A longer list, in the view’s groups.',
+      extraLarge: 'Two views at once, where your device offers this size.',
+      lockScreen: 'What is due, without unlocking.',
+    },
+    stepsTitle: 'How to add it',
+    steps: {
+      ios: [
+        'Touch and hold an empty part of the Home Screen.',
+        'Tap Edit, then Add Widget, and choose Checkline.',
+        'Touch and hold the widget, then tap Edit Widget to choose its view.',
+      ],
+      mac: [
+        'Control-click the desktop and choose Edit Widgets.',
+        'Search for Checkline and drag a size to the desktop.',
+        'Keep Checkline running in the menu bar: it saves what you do in a widget.',
+      ],
+      android: [
+        'Touch and hold an empty part of the home screen.',
+        'Tap Widgets, then drag Checkline into place and choose a view.',
+        'Touch and hold the widget to resize it.',
+      ],
+      lockScreen: [
+        'Touch and hold the Lock Screen, then tap Customize.',
+        'Tap the area above or below the clock.',
+        'Choose Checkline and pick a shape.',
+      ],
+    },
+  },
+} as const;

@@ -1,0 +1,38 @@
+import { View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { radius, spacing } from '../../theme/metrics';
+import { createStyleHook } from '../../theme/usePalette';
+
+export function StepList({ steps }: { steps: readonly string[] }) {
+  const styles = useStyles();
+  return (
+    <Card style={styles.card}>
+      {steps.map((step, index) => (
+        <View key={step} style={styles.step}>
+          <View style={styles.number}>
+            <AppText variant="label" color="onPrimaryContainer">
+              {index + 1}
+            </AppText>
+          </View>
+          <AppText variant="secondary" style={styles.text}>
+            {step}
+          </AppText>
+        </View>
+      ))}
+    </Card>
+  );
+}
+
+const useStyles = createStyleHook(colors => ({
+  card: { gap: spacing.lg },
+  step: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
+  number: {
+    alignItems: 'center',
+    minWidth: 28,
+    padding: spacing.xs,
+    borderRadius: radius.pill,
+    backgroundColor: colors.primaryContainer,
+  },
+  text: { flex: 1, paddingTop: 3 },
+}));

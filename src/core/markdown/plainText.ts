@@ -71,7 +71,12 @@ function removeInlineSyntax(text: string): string {
 function getWikiLinkLabel(linkText: string): string {
   const [target = '', ...aliasParts] = linkText.split('|');
   return (
-    aliasParts.join('|').trim() || target.split('#').filter(Boolean).join(' > ')
+    aliasParts.join('|').trim() ||
+    target
+      .split('#')
+      .map(part => part.trim())
+      .filter(Boolean)
+      .join(' > ')
   );
 }
 

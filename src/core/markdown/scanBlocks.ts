@@ -44,11 +44,11 @@ function readParagraphLine(state: ScanState): null {
 
 /** Reads the block that starts at `lineIndex`, if any, and updates `state`. */
 function readBlock(
+  line: string,
   lines: readonly string[],
   lineIndex: number,
   state: ScanState,
 ): MarkdownBlock | null {
-  const line = lines[lineIndex] ?? '';
   const firstCharacter = line[0] ?? '';
   if (!BLOCK_START_CHARACTERS.has(firstCharacter))
     return readParagraphLine(state);
@@ -114,7 +114,7 @@ export function scanBlocks(
       lineIndex++;
       continue;
     }
-    const block = readBlock(lines, lineIndex, state);
+    const block = readBlock(line, lines, lineIndex, state);
     if (block) blocks.push(block);
     const comment =
       mayHaveComments && block?.kind !== 'code' && hasCommentDelimiter(line)

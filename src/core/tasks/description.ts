@@ -1,5 +1,6 @@
+import type { TaskField } from './findFields';
+import { getUnicodeForms } from './globalFilter';
 import { splitTrailingTags } from './tags';
-import type { TaskLine } from './taskLine';
 
 const CLOSING_PUNCTUATION_PATTERN = /^[.,;:!?)]/;
 
@@ -12,7 +13,7 @@ function joinText(left: string, right: string): string {
     : `${left} ${text}`;
 }
 
-function removeFieldText({ body, fields }: TaskLine): string {
+function removeFieldText(body: string, fields: readonly TaskField[]): string {
   let text = '';
   let bodyIndex = 0;
   for (let index = 0, field; (field = fields[index]); index++) {
@@ -54,11 +55,14 @@ function respaceTrailingTags(text: string): string {
 
 /** The body without its fields, and without `globalFilter` where it is a whole word. */
 export function getDescription(
-  line: TaskLine,
+  body: string,
+  fields: readonly TaskField[],
   globalFilter: string | null,
 ): string {
-  const text = removeFieldText(line);
+  const text = removeFieldText(body, fields);
   return respaceTrailingTags(
-    globalFilter ? removeWholeWord(text, globalFilter) : text,
+    globalFilter
+      ? getUnicodeForms(globalFilter).reduce(removeWholeWord, text)
+      : text,
   );
 }

@@ -36,12 +36,13 @@ export function hasLinesAt(
   );
 }
 
-function findOnlyMatch(
+/** The indexes of `editedLines` in their context. Two are enough to show ambiguity. */
+function findMatches(
   lines: readonly string[],
   editedLines: readonly string[],
   context: Omit<EditAnchor, 'uniqueContextSizes'>,
   [precedingCount, followingCount]: ContextSize,
-): number | null {
+): number[] {
   const preceding =
     precedingCount > 0 ? context.precedingLines.slice(-precedingCount) : [];
   const pattern = [
@@ -50,7 +51,7 @@ function findOnlyMatch(
     ...context.followingLines.slice(0, followingCount),
   ];
   const [firstLine] = pattern;
-  if (firstLine === undefined) return null;
+  if (firstLine === undefined) return [];
   const matchIndexes: number[] = [];
   for (
     let index = lines.indexOf(firstLine);
@@ -60,7 +61,7 @@ function findOnlyMatch(
     if (hasLinesAt(lines, index, pattern))
       matchIndexes.push(index + preceding.length);
   }
-  return matchIndexes.length === 1 ? (matchIndexes[0] ?? null) : null;
+  return matchIndexes;
 }
 
 /** `editedLines` are the lines of the edited note from `lineIndex`; they may be none. */
@@ -85,7 +86,7 @@ export function createEditAnchor(
     ...context,
     uniqueContextSizes: CONTEXT_SIZES.filter(
       size =>
-        findOnlyMatch(truncatedLines, editedLines, context, size) !== null,
+        findMatches(truncatedLines, editedLines, context, size).length === 1,
     ),
   };
 }
@@ -98,9 +99,17 @@ export function findEditedLines(
 ): number | null {
   const truncatedLines = lines.map(truncateLine);
   for (const size of anchor.uniqueContextSizes) {
-    const lineIndex = findOnlyMatch(truncatedLines, editedLines, anchor, size);
-    if (lineIndex !== null)
+    const [lineIndex, otherIndex] = findMatches(
+      truncatedLines,
+      editedLines,
+      anchor,
+      size,
+    );
+    if (lineIndex === undefined) continue;
+    if (otherIndex === undefined)
       return hasLinesAt(lines, lineIndex, editedLines) ? lineIndex : null;
+    // Neighbours tell duplicate lines apart, but not copies of a whole passage.
+    if (size.some(count => count > 0)) return null;
   }
   return null;
 }

@@ -9,7 +9,8 @@ import {
   type WritableStatusType,
 } from './statuses';
 import { isTaskOpen } from './taskDate';
-import { getField, getTaskFormat, type TaskLine } from './taskLine';
+import { getTaskFormat } from './taskBody';
+import { getField, type TaskLine } from './taskLine';
 import type { TaskAction, TaskContext } from './types';
 
 export type TaskActionWarning = 'unreadable_recurrence';
@@ -47,7 +48,7 @@ function setStatus(
         editedLine,
         stampedField,
         context.today,
-        getTaskFormat(line, context.defaultFormat),
+        getTaskFormat(line.fields, context.defaultFormat),
       )
     : editedLine;
 }
@@ -105,7 +106,7 @@ export function editTaskLine(
             line,
             'due',
             date,
-            getTaskFormat(line, context.defaultFormat),
+            getTaskFormat(line.fields, context.defaultFormat),
           ),
         ],
       };

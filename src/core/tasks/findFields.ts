@@ -142,12 +142,12 @@ export function findFields(
 ): TaskField[] {
   const fields: TaskField[] = [];
   let spanIndex = 0;
+  let span = spans.length > 0 ? spans[0] : undefined;
   let bodyIndex = 0;
   while (bodyIndex < body.length) {
     MARKER_PATTERN.lastIndex = bodyIndex;
     const marker = MARKER_PATTERN.exec(body);
     if (!marker) break;
-    let span = spans[spanIndex];
     while (span && span.endIndex <= marker.index) span = spans[++spanIndex];
     const field =
       span && span.startIndex <= marker.index ? null : readField(body, marker);

@@ -7,7 +7,8 @@ import {
 } from '../recurrence/parseRecurrence';
 import { removeFields, setDateField } from './editFields';
 import { getStatusSymbol } from './statuses';
-import { getField, getTaskFormat, type TaskLine } from './taskLine';
+import { getTaskFormat } from './taskBody';
+import { getField, type TaskLine } from './taskLine';
 import type { DateField, TaskContext } from './types';
 
 export interface NextOccurrence {
@@ -42,7 +43,7 @@ function copyAsNewTask(line: TaskLine, context: TaskContext): TaskLine {
         copy,
         'created',
         context.today,
-        getTaskFormat(line, context.defaultFormat),
+        getTaskFormat(line.fields, context.defaultFormat),
       )
     : removeFields(copy, ['created']);
 }

@@ -8,10 +8,16 @@ import type { ChecklistItemBlock } from '../markdown/types';
 import { findRecurrenceText } from '../recurrence/parseRecurrence';
 import { getDescription } from './description';
 import { getFilenameDate } from './filenameDate';
+import { containsGlobalFilter } from './globalFilter';
 import type { TaskField } from './findFields';
 import { getStatusDefinition, TASK_STATUS_BY_TYPE } from './statuses';
 import { findTags } from './tags';
-import { getTaskFormat, parseTaskLine } from './taskLine';
+import {
+  findBodyFields,
+  getBody,
+  getTaskFormat,
+  getTextAfterCheckbox,
+} from './taskBody';
 import type { Priority, Task, TaskContext } from './types';
 
 const IRREGULAR_SPACE_PATTERN = /\s{2,}|[^\S ]/g;
@@ -64,9 +70,10 @@ function parseTask(
   heading: string | null,
   context: TaskContext,
 ): Task {
-  const line = parseTaskLine(rawLine, item);
+  const body = getBody(getTextAfterCheckbox(rawLine, item));
+  const fields = findBodyFields(body);
   const lineHash = hashText(rawLine);
-  const text = getDescription(line, context.globalFilter);
+  const text = getDescription(body, fields, context.globalFilter);
 
   const status = getStatusDefinition(item.statusSymbol, context.customStatuses);
   const task: Task = {
@@ -90,18 +97,18 @@ function parseTask(
     priority: 'none',
     tags: findTags(text),
     recurrence: null,
-    format: getTaskFormat(line, context.defaultFormat),
+    format: getTaskFormat(fields, context.defaultFormat),
     link: findFirstUrl(text),
     dependencyId: null,
     dependsOn: EMPTY_LIST,
     isSubItem: item.prefix.length > 2 && SUB_ITEM_PATTERN.test(item.prefix),
   };
   // From right to left, so that the leftmost of duplicate fields counts.
-  for (let index = line.fields.length - 1; index >= 0; index--)
-    assignField(task, line.fields[index] as TaskField);
+  for (let index = fields.length - 1; index >= 0; index--)
+    assignField(task, fields[index] as TaskField);
   if (context.globalFilter)
     task.tags = task.tags.filter(tag => tag !== context.globalFilter);
-  if (context.filenameDate && !line.fields.some(isScheduleField)) {
+  if (context.filenameDate && !fields.some(isScheduleField)) {
     task.scheduled = getFilenameDate(path, context.filenameDate);
   }
   return task;
@@ -129,6 +136,7 @@ export function parseNote(
   assertNoteSize(path, content);
   if (!mayHaveCheckbox(content)) return [];
   const lines = splitLines(content);
+  const { globalFilter } = context;
   const tasks: Task[] = [];
   let heading: string | null = null;
   const blocks = scanBlocks(lines, hasCommentDelimiter(content));
@@ -137,8 +145,8 @@ export function parseNote(
     if (block.kind !== 'checklist_item') continue;
     const rawLine = lines[block.lineIndex] ?? '';
     if (
-      context.globalFilter &&
-      !rawLine.includes(context.globalFilter, block.prefix.length + 3)
+      globalFilter &&
+      !containsGlobalFilter(getTextAfterCheckbox(rawLine, block), globalFilter)
     )
       continue;
     assertLineLength(path, rawLine);

@@ -1,6 +1,5 @@
 const TAG = String.raw`#[^\s!@#$%^&*(),.?":{}|<>]+`;
-const TAG_PATTERN = new RegExp(String.raw`(?:^|\s)${TAG}`, 'g');
-const NO_TAGS: readonly string[] = [];
+const TAG_PATTERN = new RegExp(TAG, 'y');
 const WHOLE_TAG_PATTERN = new RegExp(`^${TAG}$`);
 
 /** Whether all of `word` is one tag, including its `#`. */
@@ -9,11 +8,20 @@ export function isTag(word: string): boolean {
 }
 
 /** In order, with duplicates. A tag starts the text or follows whitespace. */
-export function findTags(text: string): readonly string[] {
-  const firstIndex = text.indexOf('#');
-  if (firstIndex === -1) return NO_TAGS;
-  const matches = text.slice(Math.max(firstIndex - 1, 0)).match(TAG_PATTERN);
-  return matches?.map(match => match.trimStart()) ?? NO_TAGS;
+export function findTags(text: string): string[] {
+  const tags: string[] = [];
+  for (
+    let index = text.indexOf('#');
+    index !== -1;
+    index = text.indexOf('#', index + 1)
+  ) {
+    const previousCharacter = text.charAt(index - 1);
+    if (previousCharacter !== ' ' && previousCharacter.trim() !== '') continue;
+    TAG_PATTERN.lastIndex = index;
+    if (TAG_PATTERN.test(text))
+      tags.push(text.slice(index, TAG_PATTERN.lastIndex));
+  }
+  return tags;
 }
 
 /** Splits trimmed `text` into the tags at its end and the text before them. */

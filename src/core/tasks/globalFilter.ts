@@ -1,0 +1,26 @@
+let cachedForms: readonly string[] = [];
+
+/**
+ * `globalFilter` with its accents composed and decomposed, since notes hold
+ * both. It is cached: normalizing crosses into native code on Hermes.
+ */
+export function getUnicodeForms(globalFilter: string): readonly string[] {
+  if (cachedForms[0] !== globalFilter) {
+    cachedForms = [
+      ...new Set([
+        globalFilter,
+        globalFilter.normalize('NFC'),
+        globalFilter.normalize('NFD'),
+      ]),
+    ];
+  }
+  return cachedForms;
+}
+
+/** A case-sensitive substring test: `#task` also admits `#task/home`. */
+export function containsGlobalFilter(
+  text: string,
+  globalFilter: string,
+): boolean {
+  return getUnicodeForms(globalFilter).some(form => text.includes(form));
+}

@@ -4,7 +4,7 @@ import { VaultError } from '../vault/VaultError';
 import type { RootState } from './createStore';
 import type { ThunkExtra } from './runtime';
 
-export interface Session {
+interface Session {
   environment: VaultEnvironment;
   config: VaultConfig;
 }

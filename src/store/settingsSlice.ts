@@ -11,7 +11,7 @@ import type { VaultConfig } from '../vault/settings/vaultConfig';
 import type { RootState } from './createStore';
 import { setupStarted, vaultClosed } from './sessionSlice';
 
-export interface ViewMove {
+interface ViewMove {
   viewId: string;
   nextViewId: string | null;
 }

@@ -13,8 +13,6 @@ const selectIndex = (state: RootState) => state.tasks.index;
 /** `false` during the first scan, when an empty list would be misleading. */
 export const selectHasLoadedTasks = (state: RootState) =>
   selectIndex(state) !== null;
-export const selectIsRefreshing = (state: RootState) =>
-  state.tasks.isRefreshing;
 export const selectRefreshErrorMessage = (state: RootState) =>
   state.tasks.refreshErrorMessage;
 /** `null` unless a scan has been reading notes for a noticeable time. */
@@ -33,11 +31,6 @@ const selectTaskLists = createSelector(
 /** Every task in scope, in no particular order. */
 export const selectAllTasks = createSelector([selectTaskLists], taskLists =>
   ([] as Task[]).concat(...taskLists),
-);
-
-export const selectNoteCount = createSelector(
-  [selectIndex],
-  index => index?.shards.reduce((sum, shard) => sum + shard.noteCount, 0) ?? 0,
 );
 
 /** The directories and notes that the last scan could not read. */

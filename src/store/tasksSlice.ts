@@ -6,7 +6,6 @@ import { setupStarted, vaultClosed } from './sessionSlice';
 interface TasksState {
   /** `null` until the cache is read or the first scan ends. */
   index: TaskIndex | null;
-  isRefreshing: boolean;
   scanProgress: ScanProgress | null;
   /** Why the last refresh failed, in the user's words. */
   refreshErrorMessage: string | null;
@@ -14,7 +13,6 @@ interface TasksState {
 
 const initialState: TasksState = {
   index: null,
-  isRefreshing: false,
   scanProgress: null,
   refreshErrorMessage: null,
 };
@@ -28,7 +26,6 @@ const tasksSlice = createSlice({
       return { ...state, index: Object.freeze(action.payload) };
     },
     refreshStarted(state) {
-      state.isRefreshing = true;
       state.refreshErrorMessage = null;
     },
     scanProgressed(state, action: PayloadAction<ScanProgress>) {
@@ -38,7 +35,6 @@ const tasksSlice = createSlice({
       state.refreshErrorMessage = action.payload;
     },
     refreshEnded(state) {
-      state.isRefreshing = false;
       state.scanProgress = null;
     },
   },

@@ -58,7 +58,7 @@ export async function readIndexManifest(
   return manifest?.signature === getIndexSignature(config) ? manifest : null;
 }
 
-export interface ManifestUpdate {
+interface ManifestUpdate {
   signature: string;
   versionsByShard: Map<number, number>;
   /** Present after a full scan, which alone can create the manifest. */

@@ -27,7 +27,7 @@ export interface RefreshOptions {
   onProgress?: (progress: ScanProgress) => void | Promise<void>;
 }
 
-export interface RefreshResult {
+interface RefreshResult {
   /** `false` if `shouldStop` ended the scan. */
   isComplete: boolean;
   hasChanged: boolean;

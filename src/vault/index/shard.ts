@@ -8,7 +8,7 @@ import { decodeTask, type TaskRecord } from './taskRecord';
 
 export const SHARD_COUNT = 64;
 
-export interface NoteStamp {
+interface NoteStamp {
   path: string;
   /** Size and modification time; `null` makes the next scan read the note. */
   stamp: string | null;
@@ -30,7 +30,6 @@ export interface ShardHeader {
 export interface Shard {
   version: number;
   tasks: Task[];
-  noteCount: number;
   problems: VaultProblem[];
 }
 
@@ -109,5 +108,5 @@ export async function readShard(
     if (errorCode) problems.push({ code: errorCode, path });
     for (const record of records) tasks.push(decodeTask(path, record));
   }
-  return { version: header.version, tasks, noteCount: notes.length, problems };
+  return { version: header.version, tasks, problems };
 }

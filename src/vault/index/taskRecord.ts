@@ -1,8 +1,8 @@
 import type { Task } from '../../core/tasks/types';
 
 /**
- * A task as a JSON array. Without property names and the note's path, the index
- * is a third of the size, and reading it is the main cost of a launch.
+ * A task as a JSON array. Omitting property names and the note's path shrinks
+ * the index, and reading the index is the main cost of a launch.
  */
 export type TaskRecord = ReturnType<typeof encodeTask>;
 

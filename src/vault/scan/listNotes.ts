@@ -18,7 +18,7 @@ export interface NoteFile {
   isPlaceholder: boolean;
 }
 
-export interface DirectoryListing {
+interface DirectoryListing {
   path: string;
   notes: NoteFile[];
   subdirectories: string[];

@@ -10,13 +10,13 @@ const DAILY_NOTES_PATH = '.obsidian/daily-notes.json';
 const TEMPLATES_PATH = '.obsidian/templates.json';
 const TEMPLATER_PATH = '.obsidian/plugins/templater-obsidian/data.json';
 
-export interface TasksPluginSettings {
+interface TasksPluginSettings {
   globalFilter: string | null;
   format: TaskFormat;
   options: TasksPluginOptions;
 }
 
-export interface DailyNoteSettings {
+interface DailyNoteSettings {
   directory: string | null;
   pattern: string | null;
   /** As Obsidian stores it, which is usually without `.md`. */

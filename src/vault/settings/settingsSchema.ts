@@ -9,7 +9,7 @@ import { VaultError } from '../VaultError';
 
 export const SETTINGS_DIRECTORY = '.taskwidgets';
 export const SETTINGS_PATH = `${SETTINGS_DIRECTORY}/settings.json`;
-export const SETTINGS_VERSION = 1;
+const SETTINGS_VERSION = 1;
 
 /** At run time, each object also holds the keys that this release does not know. */
 export interface VaultSettings extends Scope {

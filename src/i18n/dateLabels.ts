@@ -4,25 +4,35 @@ import {
   getWeekdayIndex,
 } from '../core/dates/isoDate';
 import type { IsoDate } from '../core/dates/types';
-import { t } from './index';
+import { i18n, t } from './index';
 
 type NameLength = 'long' | 'short';
 
 /** Within this many days, a weekday alone names one date. */
 const WEEKDAY_LABEL_DAY_COUNT = 6;
 
+const nameListCache = new Map<string, readonly string[]>();
+
+/** Cached, because i18next translates every name of a list on each call. */
+function getNameList(
+  key: 'months' | 'shortMonths' | 'weekdays' | 'shortWeekdays',
+): readonly string[] {
+  const cacheKey = `${i18n.language}:${key}`;
+  const names =
+    nameListCache.get(cacheKey) ?? t(`dates.${key}`, { returnObjects: true });
+  nameListCache.set(cacheKey, names);
+  return names;
+}
+
 /** Monday first. */
 export function getWeekdayNames(length: NameLength): readonly string[] {
-  return t(length === 'long' ? 'dates.weekdays' : 'dates.shortWeekdays', {
-    returnObjects: true,
-  });
+  return getNameList(length === 'long' ? 'weekdays' : 'shortWeekdays');
 }
 
 function getMonthName(month: number, length: NameLength): string {
-  const names = t(length === 'long' ? 'dates.months' : 'dates.shortMonths', {
-    returnObjects: true,
-  });
-  return names[month - 1] ?? '';
+  return (
+    getNameList(length === 'long' ? 'months' : 'shortMonths')[month - 1] ?? ''
+  );
 }
 
 export function formatWeekday(date: IsoDate, length: NameLength): string {

@@ -17,8 +17,8 @@ type DatedTask = Pick<Task, 'due' | 'scheduled' | 'status'>;
 
 const PRIORITY_TONES: Record<Priority, PriorityTone> = {
   highest: 'error',
-  high: 'warning',
-  medium: 'primary',
+  high: 'error',
+  medium: 'warning',
   none: 'neutral',
   low: 'neutral',
   lowest: 'neutral',

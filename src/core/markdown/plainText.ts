@@ -8,11 +8,11 @@ export interface TextSegment {
 /** Stands for a span while the text around it is rewritten. */
 const SPAN_PLACEHOLDER = '\uFFFC';
 const PLACEHOLDER_PATTERN = /\uFFFC(\d+)\uFFFC/;
-const COMMENT_PATTERN = /%%(?:(?!%%).)*%%|<!--(?:(?!<!--|-->).)*-->/g;
+const COMMENT_PATTERN = /\\.|%%(?:(?!%%).)*%%|<!--(?:(?!<!--|-->).)*-->/g;
 const HTML_TAG_PATTERN =
-  /<\/?(a|b|br|code|del|em|font|i|kbd|mark|s|small|span|strong|sub|sup|u)(?:\s[^<>]*|\/)?>/gi;
+  /\\.|<\/?(a|b|br|code|del|em|font|i|kbd|mark|s|small|span|strong|sub|sup|u)(?:\s[^<>]*|\/)?>/gi;
 const INLINE_FIELD_PATTERN =
-  /\[([^[\]():]+)::([^[\]]*)\]|\([^[\]():]+::([^()]*)\)/g;
+  /\\.|\[([^[\]():]+)::([^[\]]*)\]|\([^[\]():]+::([^()]*)\)/g;
 const ESCAPE_OR_DELIMITER_PATTERN = /(\\[!-/:-@[-`{-~]|\*+|_+|~{2,}|={2,})/;
 const WORD_CHARACTER_PATTERN = /[\p{L}\p{N}]/u;
 
@@ -52,20 +52,30 @@ function removeEmphasis(text: string): string {
   return output.join('');
 }
 
-function removeInlineSyntax(text: string): string {
-  return removeEmphasis(
-    text
-      .replace(COMMENT_PATTERN, '')
-      .replace(HTML_TAG_PATTERN, (_, name: string) =>
-        name.toLowerCase() === 'br' ? ' ' : '',
-      )
-      // As in Dataview, round brackets hide the key.
-      .replace(
-        INLINE_FIELD_PATTERN,
-        (_, key?: string, value?: string, keylessValue?: string) =>
-          keylessValue?.trim() ?? `${key?.trim()}: ${value?.trim()}`,
-      ),
+/** Like `text.replace`, except that no match starts at an escaped character. */
+function replaceUnescaped(
+  text: string,
+  pattern: RegExp,
+  getReplacement: (...groups: (string | undefined)[]) => string,
+): string {
+  return text.replace(pattern, (match, ...groups: (string | undefined)[]) =>
+    match.startsWith('\\') ? match : getReplacement(...groups),
   );
+}
+
+function removeInlineSyntax(markdown: string): string {
+  let text = replaceUnescaped(markdown, COMMENT_PATTERN, () => '');
+  text = replaceUnescaped(text, HTML_TAG_PATTERN, name =>
+    name?.toLowerCase() === 'br' ? ' ' : '',
+  );
+  // As in Dataview, round brackets hide the key.
+  text = replaceUnescaped(
+    text,
+    INLINE_FIELD_PATTERN,
+    (key, value, keylessValue) =>
+      keylessValue?.trim() ?? `${key?.trim()}: ${value?.trim()}`,
+  );
+  return removeEmphasis(text);
 }
 
 function getWikiLinkLabel(linkText: string): string {
@@ -111,7 +121,7 @@ export function getTextSegments(markdown: string): TextSegment[] {
   const source = markdown.replaceAll(SPAN_PLACEHOLDER, '');
   const spans = findInlineSpans(source);
   const parts = removeInlineSyntax(replaceSpans(source, spans))
-    .replace(/[ \t]+/g, ' ')
+    .replace(/[ \t\u00A0]+/g, ' ')
     .trim()
     .split(PLACEHOLDER_PATTERN);
 

@@ -34,7 +34,7 @@ function compareMonthDays(left: MonthDay, right: MonthDay): number {
 function formatPeriod({ unit, interval, months }: RecurrenceRule): string {
   const monthList = formatList(months.map(month => MONTH_NAMES[month - 1]));
   if (interval === 1) return monthList || unit;
-  return `${interval} ${unit}s ${monthList}`.trimEnd();
+  return `${interval} ${unit}s`;
 }
 
 function formatSchedule(rule: RecurrenceRule): string {

@@ -2,6 +2,7 @@ import { MONTH_NAMES, WEEKDAY_NAMES } from '../dates/calendarNames';
 import type { MonthDay, RecurrenceRule } from './types';
 
 const WEEKDAY = String.raw`(?:mo(?:n(?:days?)?)?|tu(?:e(?:s(?:days?)?)?)?|we(?:d(?:nesdays?)?)?|th(?:u(?:r(?:s(?:days?)?)?)?)?|fr(?:i(?:days?)?)?|sa(?:t(?:urdays?)?)?|su(?:n(?:days?)?)?)\b`;
+const WEEKDAY_OR_WEEKDAYS = String.raw`(?:weekdays\b|${WEEKDAY})`;
 const MONTH = String.raw`(?:${MONTH_NAMES.map(name => `${name}|${name.slice(0, 3)}`).join('|')}|sept)\b`;
 const ORDINAL_WORDS = ['first', 'second', 'third', 'fourth', 'fifth'];
 const ORDINAL = String.raw`(?:(?:3[01]|[12]\d|0?[1-9])(?:st|nd|rd|th)|${ORDINAL_WORDS.join('|')})\b`;
@@ -13,11 +14,12 @@ function createListPattern(item: string): string {
   return `(${item}(?:${SEPARATOR}${item})*)`;
 }
 
+// In "every 15 January" the number is not an interval.
 const RULE_PATTERN = new RegExp(
-  String.raw`^every\s+${INTERVAL}(?:` +
+  String.raw`^every\s+(?!\d+\s+${MONTH})${INTERVAL}(?:` +
     [
       String.raw`(day|year|weekday)s?\b`,
-      String.raw`weeks?\b(?:\s+on\s+${createListPattern(WEEKDAY)})?`,
+      String.raw`weeks?\b(?:\s+on\s+${createListPattern(WEEKDAY_OR_WEEKDAYS)})?`,
       createListPattern(WEEKDAY),
       String.raw`(?:(month)s?\b|${createListPattern(MONTH)})(?:\s+on\s+${createListPattern(MONTH_DAY)})?`,
     ].join('|') +
@@ -61,8 +63,10 @@ function parseNameList(
   names: readonly string[],
   list: string | undefined,
 ): number[] {
-  const indexes = splitList(list).map(word => findNameIndex(names, word));
-  return [...new Set(indexes)].sort((left, right) => left - right);
+  const indexes = splitList(list).flatMap(word =>
+    word === 'weekdays' ? WORKING_WEEKDAY_INDEXES : findNameIndex(names, word),
+  );
+  return [...new Set(indexes)];
 }
 
 function parseMonthDay(text: string): MonthDay {
@@ -105,7 +109,9 @@ export function parseRecurrence(text: string): RecurrenceRule | null {
     weekdayIndexes:
       unitWord === 'weekday'
         ? WORKING_WEEKDAY_INDEXES
-        : parseNameList(WEEKDAY_NAMES, weekdaysOfWeek ?? weekdays),
+        : parseNameList(WEEKDAY_NAMES, weekdaysOfWeek ?? weekdays).sort(
+            (left, right) => left - right,
+          ),
     months: parseNameList(MONTH_NAMES, months).map(index => index + 1),
     monthDays: splitList(monthDays).map(parseMonthDay),
     isBasedOnCompletion: whenDone !== undefined,

@@ -11,7 +11,7 @@ export interface RecurrenceRule {
   interval: number;
   /** For the unit `week`. Ascending. */
   weekdayIndexes: number[];
-  /** For the unit `year`. Ascending, from 1 for January. */
+  /** For the unit `year`. 1 is January. */
   months: number[];
   /** For the unit `month`, or with `months`. */
   monthDays: MonthDay[];

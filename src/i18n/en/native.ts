@@ -1,1 +1,26 @@
-export const native = {} as const;
+/** Decoded by `NativeStrings` in ChecklineKit, which requires every key. */
+export const native = {
+  newTask: 'New Task',
+  find: 'Find Tasks',
+  settings: 'Settings…',
+  openApp: 'Open Checkline',
+  quitApp: 'Quit Checkline',
+  menuBarLabel: 'Checkline tasks',
+  mailDeniedTitle: 'Checkline can’t see your selected message',
+  mailDeniedMessage:
+    'To name a task after a message, turn on Mail for Checkline in System Settings › Privacy & Security › Automation. You can still type the task yourself.',
+  mailContinue: 'Continue',
+  mailOpenSettings: 'Open System Settings',
+  shareTitle: 'New task',
+  shareFieldLabel: 'Task',
+  shareHint: 'Add a date, #tag or !high',
+  sharePreviewHeading: 'Will be written',
+  shareSave: 'Save',
+  shareSaved: 'Task saved',
+  shareFailed: 'The task wasn’t saved. Try again.',
+  shareCancel: 'Cancel',
+  shareDone: 'Done',
+  shareDiscardTitle: 'Discard this task?',
+  shareDiscard: 'Discard',
+  shareKeepEditing: 'Keep editing',
+} as const;

@@ -1,6 +1,6 @@
 // Runs inside the `jsc` shell, which cannot list directories. It forwards each
 // host call to jscEngine.mjs as one JSON line and blocks on the reply.
-/* global readline, print, load, drainMicrotasks, ChecklineEngine */
+/* global readline, readFile, print, load, drainMicrotasks, ChecklineEngine */
 
 function exchangeMessage(message) {
   print(JSON.stringify(message));
@@ -8,9 +8,9 @@ function exchangeMessage(message) {
 }
 
 function callHost(name, parameters) {
-  const { value, error } = exchangeMessage({ hostCall: { name, parameters } });
-  if (error) throw Object.assign(new Error(error.message), error);
-  return value;
+  const reply = exchangeMessage({ hostCall: { name, parameters } });
+  if (reply.error) throw Object.assign(new Error(), reply.error);
+  return reply.textPath ? readFile(reply.textPath) : reply.value;
 }
 
 globalThis.checklineHost = new Proxy(

@@ -1,9 +1,16 @@
 import { spawn } from 'node:child_process';
-import { readFileSync } from 'node:fs';
+import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { createInterface } from 'node:readline';
 
 const BRIDGE_PATH = join(import.meta.dirname, 'jscBridge.js');
+
+const JSC_OPTIONS = [
+  '--useJIT=false',
+  // The shell first collects garbage at 32 MB; a context of the C API, at 1 MB.
+  '--largeHeapSize=1048576',
+];
 
 /** The shell's `readline` reads Latin-1. */
 function serializeAsAscii(message) {
@@ -13,9 +20,13 @@ function serializeAsAscii(message) {
   );
 }
 
-function answerHostCall(host, { name, parameters }) {
+/** Text goes through `textPath`, which the shell decodes natively, as Swift does. */
+function answerHostCall(host, { name, parameters }, textPath) {
   try {
-    return { value: host[name](...parameters) };
+    const value = host[name](...parameters);
+    if (typeof value !== 'string') return { value };
+    writeFileSync(textPath, value);
+    return { textPath };
   } catch ({ code, message }) {
     return { error: { code, message } };
   }
@@ -31,7 +42,9 @@ function readPeakMemoryBytes(processId) {
 
 /** Starts the `jsc` shell with the JIT off, as on iOS, and with no script loaded. */
 export async function startJscEngine(host) {
-  const child = spawn('jsc', ['--useJIT=false', BRIDGE_PATH], {
+  const directory = mkdtempSync(join(tmpdir(), 'checkline-jsc-'));
+  const textPath = join(directory, 'reply.txt');
+  const child = spawn('jsc', [...JSC_OPTIONS, BRIDGE_PATH], {
     stdio: ['pipe', 'pipe', 'inherit'],
   });
   const lines = createInterface(child.stdout)[Symbol.asyncIterator]();
@@ -48,7 +61,7 @@ export async function startJscEngine(host) {
       }
       const { hostCall, result } = JSON.parse(line);
       if (result) return result;
-      sendMessage(answerHostCall(host, hostCall));
+      sendMessage(answerHostCall(host, hostCall, textPath));
     }
   }
 
@@ -72,6 +85,9 @@ export async function startJscEngine(host) {
       return JSON.parse(resultJson);
     },
     getPeakMemoryBytes: () => readPeakMemoryBytes(child.pid),
-    stop: () => sendMessage({ kind: 'exit' }),
+    stop() {
+      sendMessage({ kind: 'exit' });
+      rmSync(directory, { recursive: true });
+    },
   };
 }

@@ -8,6 +8,7 @@ import {
   formatCaptureProblem,
   formatDestinationDetail,
   getCaptureChips,
+  getNoteName,
   type CaptureChip,
 } from '../i18n/captureLabels';
 import { formatErrorMessage } from '../i18n/errorMessages';
@@ -104,7 +105,9 @@ export async function saveCapture(
   await drainQueue(environment);
   const action = (await ActionRecord.read(appGroupStore, id))?.action;
   if (action?.state === 'applied') {
-    const message = t('widgets.capture.saved', { path: action.path });
+    const messageKey = action.journal?.templateProblem ?? 'message';
+    const note = getNoteName(action.path);
+    const message = t(`capture.saved.${messageKey}`, { note });
     return { status: 'saved', message };
   }
   // The form still has the text, so the user can act on the cause and save again.

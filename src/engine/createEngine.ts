@@ -5,8 +5,7 @@ import { getPlaceholderModel } from '../widgets/getPlaceholderModel';
 import { getTimeline } from '../widgets/getTimeline';
 import { handleTap } from '../widgets/handleTap';
 import { drainQueue } from '../widgets/queue/drainQueue';
-import { scanVault } from '../widgets/scanVault';
-import { updateSnapshots } from '../widgets/snapshots/updateSnapshots';
+import { refreshChangedPaths } from '../widgets/refreshChangedPaths';
 import { updateWidgetEntitlement } from '../widgets/widgetEntitlement';
 import type { WidgetEnvironment } from '../widgets/WidgetEnvironment';
 import { getCapturePreviewModel, saveCapture } from './captureMethods';
@@ -23,12 +22,7 @@ function createMethods(environment: WidgetEnvironment): EngineMethods {
       const { changedCount, queuedCount } = await drainQueue(environment);
       return { hasVisibleChange: changedCount > 0, queuedCount };
     },
-    async refreshIndex({ paths }) {
-      const access = await environment.getVaultAccess();
-      if (access.status !== 'ready') return { hasVisibleChange: false };
-      await scanVault(environment, access.vault, { paths });
-      return updateSnapshots(environment);
-    },
+    refreshIndex: ({ paths }) => refreshChangedPaths(environment, paths),
     async listViews() {
       const config = await readCachedConfig(appGroupStore);
       return (config?.settings.views ?? []).map(({ id, name }) => ({

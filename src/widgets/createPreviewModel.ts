@@ -11,10 +11,9 @@ import {
   type WidgetSize,
   type WidgetSource,
 } from './model/createModel';
-import { SNAPSHOT_ROW_COUNT } from './snapshots/Snapshot';
 import { flattenGroups, type ViewContent } from './snapshots/ViewContent';
 import type { WidgetModel } from './WidgetModel';
-import type { WidgetPrefs } from './widgetPrefs';
+import { MAX_ROW_COUNT, type WidgetPrefs } from './widgetPrefs';
 
 export interface PreviewInput extends WidgetSize {
   /** Pane N shows view N. */
@@ -36,7 +35,7 @@ function evaluateContent(
     date: context.today,
     compiledView: compiled.compiledView,
     taskCount: result.taskCount,
-    rows: flattenGroups(result.groups).slice(0, SNAPSHOT_ROW_COUNT),
+    rows: flattenGroups(result.groups).slice(0, MAX_ROW_COUNT),
   };
   return { status: 'ready', revision: 0, days: [day] };
 }

@@ -1,6 +1,6 @@
 import { getAccessEndTime } from '../billing/entitlement';
 import { getStartOfDayTime, toIsoDate } from '../core/dates/isoDate';
-import { loadWidgetSource } from './loadWidgetSource';
+import { isLoading, loadWidgetSource } from './loadWidgetSource';
 import { createModel, type WidgetSource } from './model/createModel';
 import { getUndoEndTimes } from './model/paneStatus';
 import { getCoveredDates } from './snapshots/loadViewContent';
@@ -29,13 +29,11 @@ function getChangeTimes(source: WidgetSource, time: number): number[] {
   ];
 }
 
-function needsRetry(source: WidgetSource): boolean {
+function hasQueuedAction(source: WidgetSource): boolean {
   return (
     source.kind === 'panes' &&
-    source.panes.some(
-      ({ actions, selection }) =>
-        selection?.content.status === 'loading' ||
-        actions.some(action => action.state === 'queued'),
+    source.panes.some(({ actions }) =>
+      actions.some(action => action.state === 'queued'),
     )
   );
 }
@@ -66,6 +64,7 @@ export async function getTimeline(
     const model = createModel(request, prefs, NOT_SUBSCRIBED, accessEndTime);
     entries.push({ time: accessEndTime, model });
   }
-  const interval = needsRetry(source) ? RETRY_INTERVAL_MS : RELOAD_INTERVAL_MS;
+  const needsRetry = isLoading(source) || hasQueuedAction(source);
+  const interval = needsRetry ? RETRY_INTERVAL_MS : RELOAD_INTERVAL_MS;
   return { entries, reloadTime: startTime + interval };
 }

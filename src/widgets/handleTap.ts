@@ -15,7 +15,7 @@ import { deleteAction, readActions } from './queue/ActionRecord';
 import { drainQueue } from './queue/drainQueue';
 import { enqueueTaskAction, enqueueUndo } from './queue/enqueueAction';
 import { findTask } from './rowReference';
-import { postponeScan, scanVaultWithTimeout } from './scanVault';
+import { postponeScan, scanVault } from './scanVault';
 import { readWidgetEntitlement } from './widgetEntitlement';
 import type { WidgetEnvironment } from './WidgetEnvironment';
 
@@ -47,7 +47,7 @@ async function refreshPane(
   for (const { path } of refusals) {
     await indexNote({ ...environment, vault }, config, path);
   }
-  await scanVaultWithTimeout(environment, vault);
+  await scanVault(environment, vault);
 }
 
 async function storeIntent(

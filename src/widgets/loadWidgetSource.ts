@@ -12,7 +12,7 @@ import type { PaneSource } from './model/PaneSource';
 import { getPaneKey, readPaneState } from './paneState';
 import { readActions } from './queue/ActionRecord';
 import { drainQueue } from './queue/drainQueue';
-import { isScanDue, postponeScan, scanVaultWithTimeout } from './scanVault';
+import { isScanDue, postponeScan, scanVault } from './scanVault';
 import { loadViewContent } from './snapshots/loadViewContent';
 import type { WidgetEnvironment, WidgetVaultAccess } from './WidgetEnvironment';
 import type { WidgetRequest } from './WidgetModel';
@@ -25,7 +25,7 @@ async function synchronizeCache(
   if (access.status !== 'ready') return access;
   try {
     await drainQueue(environment);
-    await scanVaultWithTimeout(environment, access.vault);
+    await scanVault(environment, access.vault);
     await postponeScan(environment);
   } catch (error) {
     if (hasErrorCode(error, 'vault_unreachable'))
@@ -50,9 +50,9 @@ function selectView(
 async function loadHomeScreenSource(
   environment: WidgetEnvironment,
   request: WidgetRequest,
+  shouldScan: boolean,
 ): Promise<WidgetSource> {
   const { appGroupStore: store, clock } = environment;
-  const shouldScan = await isScanDue(environment);
   const initialAccess = await environment.getVaultAccess();
   const access = shouldScan
     ? await synchronizeCache(environment, initialAccess)
@@ -105,11 +105,24 @@ async function loadLockScreenSource({
   return { kind: 'dueTasks', content };
 }
 
-export function loadWidgetSource(
+export function isLoading(source: WidgetSource): boolean {
+  return (
+    source.kind === 'panes' &&
+    source.panes.some(pane => pane.selection?.content.status === 'loading')
+  );
+}
+
+export async function loadWidgetSource(
   environment: WidgetEnvironment,
   request: WidgetRequest,
 ): Promise<WidgetSource> {
-  return isLockScreenFamily(request.family)
-    ? loadLockScreenSource(environment)
-    : loadHomeScreenSource(environment, request);
+  if (isLockScreenFamily(request.family)) {
+    return loadLockScreenSource(environment);
+  }
+  const shouldScan = await isScanDue(environment);
+  const source = await loadHomeScreenSource(environment, request, shouldScan);
+  // Loading deletes a corrupt shard, which only another scan can rebuild.
+  return isLoading(source)
+    ? loadHomeScreenSource(environment, request, true)
+    : source;
 }

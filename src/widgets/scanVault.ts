@@ -1,5 +1,5 @@
 import * as z from 'zod/mini';
-import { refreshIndex, type RefreshOptions } from '../vault/index/refreshIndex';
+import { refreshIndex } from '../vault/index/refreshIndex';
 import { refreshConfig } from '../vault/settings/vaultConfig';
 import type { Vault } from '../vault/VaultFs';
 import { readJsonEntry, writeCacheEntry } from './jsonEntry';
@@ -30,24 +30,19 @@ export async function isScanDue({
   return time === null || Math.abs(clock.getTime() - time) >= SCAN_DELAY_MS;
 }
 
-/** Re-reads the settings and the changed notes. Does nothing before setup. */
+/**
+ * Re-reads the settings and the changed notes; does nothing before setup. A scan
+ * that reaches the timeout keeps its progress for the next one.
+ */
 export async function scanVault(
   { appGroupStore, clock }: WidgetEnvironment,
   vault: Vault,
-  options: RefreshOptions,
 ): Promise<void> {
+  const deadline = clock.getTime() + SCAN_TIMEOUT_MS;
   const environment = { vault, appGroupStore, clock };
   const config = await refreshConfig(environment);
-  if (config !== null) await refreshIndex(environment, config, options);
-}
-
-/** A scan that reaches the timeout keeps its progress for the next one. */
-export function scanVaultWithTimeout(
-  environment: WidgetEnvironment,
-  vault: Vault,
-): Promise<void> {
-  const deadline = environment.clock.getTime() + SCAN_TIMEOUT_MS;
-  return scanVault(environment, vault, {
-    shouldStop: () => environment.clock.getTime() >= deadline,
+  if (config === null) return;
+  await refreshIndex(environment, config, {
+    shouldStop: () => clock.getTime() >= deadline,
   });
 }

@@ -48,7 +48,6 @@ export const widgets = {
     inline: '{{count}} due · {{text}}',
   },
   capture: {
-    saved: 'Saved to {{path}}',
     queued: 'Checkline will save this task when you next open it.',
     noVault: 'Open Checkline and choose your vault folder first.',
     empty: 'Type a task first.',

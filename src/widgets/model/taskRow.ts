@@ -65,12 +65,14 @@ export function createTaskRow(
   badge: WidgetBadge | null,
 ): WidgetRow {
   const { task, targetTask } = row;
+  const title = getTaskTitle(task);
+  const text = truncateText(title);
   const reference = targetTask && createRowReference(targetTask, revision);
   return {
     kind: 'task',
     id: `${row.groupKey}/${row.taskKey}`,
-    text: getRowText(task),
-    accessibilityLabel: describeTask(task, today),
+    text,
+    accessibilityLabel: text + describeTask(task, today).slice(title.length),
     status: task.status,
     circleTone: getPriorityTone(task.priority),
     isQueued: row.isQueued,

@@ -1,6 +1,7 @@
 import * as z from 'zod/mini';
 import type { NoteEdit } from '../../core/tasks/noteEdit';
 import type { Task } from '../../core/tasks/types';
+import type { TemplateProblem } from '../../vault/capture/createDailyNoteContent';
 import { UNDO_DURATION_MS } from '../../vault/editNote';
 import type { VaultProblem } from '../../vault/VaultError';
 import { createObjectSchema } from '../objectSchema';
@@ -25,6 +26,8 @@ const journalSchema = z.object({
       hasUnreadableRecurrence: z.boolean(),
     }),
   ),
+  /** Present for a capture that created its daily note without the template. */
+  templateProblem: z.optional(z.custom<TemplateProblem>()),
 });
 export type Journal = z.infer<typeof journalSchema>;
 

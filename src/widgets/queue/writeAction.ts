@@ -88,10 +88,10 @@ async function writeCapturedLine(
     context.vault,
     { line, destination, dailyTemplatePath, time: createdAt },
     (change, previousContent) =>
-      context.storeJournal(
-        change.path,
-        createJournal(previousContent, change.content),
-      ),
+      context.storeJournal(change.path, {
+        ...createJournal(previousContent, change.content),
+        templateProblem: change.templateProblem ?? undefined,
+      }),
   );
 }
 

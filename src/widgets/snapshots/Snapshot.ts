@@ -4,9 +4,6 @@ import { SHARD_COUNT } from '../../vault/index/shard';
 import { createObjectSchema } from '../objectSchema';
 import type { ViewRow } from './ViewContent';
 
-/** More than a widget shows, so that most taps need no other shard. */
-export const SNAPSHOT_ROW_COUNT = 40;
-
 const shardNumbersSchema = z.array(z.number()).check(z.length(SHARD_COUNT));
 
 /**
@@ -33,8 +30,4 @@ export function createEmptySnapshot(date: IsoDate): Snapshot {
     rows: [],
     boundaryRow: null,
   };
-}
-
-export function hasEnoughRows(snapshot: Snapshot, rowCount: number): boolean {
-  return snapshot.boundaryRow === null || snapshot.rows.length >= rowCount;
 }

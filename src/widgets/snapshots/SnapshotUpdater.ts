@@ -7,20 +7,9 @@ import {
   type ViewCollector,
 } from '../../core/views/viewCollector';
 import { getShardIndex, type Shard } from '../../vault/index/shard';
-import {
-  createEmptySnapshot,
-  SNAPSHOT_ROW_COUNT,
-  type Snapshot,
-} from './Snapshot';
+import { getRetention, SPARE_ROW_COUNT, type Retention } from './retention';
+import { createEmptySnapshot, type Snapshot } from './Snapshot';
 import { flattenGroups, getRowTasks, type ViewRow } from './ViewContent';
-
-/**
- * Whether one shard's rows can be replaced without reading the other shards.
- * With a limit and groups, a task outside the first rows decides what they are.
- */
-function isMergeable({ limit, groupLimit, groupers }: CompiledView): boolean {
-  return groupLimit === null && (limit === null || groupers.length === 0);
-}
 
 function findStaleShards(snapshot: Snapshot, shardVersions: number[]) {
   return new Set(
@@ -34,7 +23,8 @@ function findStaleShards(snapshot: Snapshot, shardVersions: number[]) {
 export class SnapshotUpdater {
   readonly staleShardIndexes: Set<number>;
   private readonly base: Snapshot;
-  private readonly rowOrder: CompiledView;
+  private readonly retention: Retention;
+  private readonly rowCapacity: number;
   private readonly collector: ViewCollector;
   private readonly shardVersions: number[];
   private readonly shardMatchCounts: number[];
@@ -45,19 +35,20 @@ export class SnapshotUpdater {
     snapshot: Snapshot,
     indexedShardVersions: number[],
   ) {
+    this.retention = getRetention(view);
+    this.rowCapacity = this.retention.requiredRowCount + SPARE_ROW_COUNT;
     const isCurrent =
       findStaleShards(snapshot, indexedShardVersions).size === 0;
     this.base =
-      isCurrent || isMergeable(view)
+      isCurrent || this.retention.isMergeable
         ? snapshot
         : createEmptySnapshot(snapshot.date);
     this.staleShardIndexes = findStaleShards(this.base, indexedShardVersions);
     this.shardVersions = [...this.base.shardVersions];
     this.shardMatchCounts = [...this.base.shardMatchCounts];
-    this.rowOrder = isMergeable(view) ? { ...view, limit: null } : view;
     this.collector = createViewCollector(
-      { ...this.rowOrder, filter: () => true },
-      SNAPSHOT_ROW_COUNT + 1,
+      { ...this.retention.rowOrder, filter: () => true },
+      this.rowCapacity + 1,
       dependencies,
     );
   }
@@ -76,16 +67,16 @@ export class SnapshotUpdater {
     if (this.staleShardIndexes.size === 0) return this.base;
     const { taskCount, groups } = this.collector.getMatches();
     const addedRows = flattenGroups(groups);
-    const canMerge = isMergeable(this.view);
-    const knownRows = canMerge
+    const { isMergeable } = this.retention;
+    const knownRows = isMergeable
       ? this.mergeTasks(getRowTasks(addedRows))
       : addedRows;
-    const rows = knownRows.slice(0, SNAPSHOT_ROW_COUNT);
+    const rows = knownRows.slice(0, this.rowCapacity);
     return {
       date: this.base.date,
       shardVersions: this.shardVersions,
       shardMatchCounts: this.shardMatchCounts,
-      taskCount: canMerge ? this.sumMatchCounts() : taskCount,
+      taskCount: isMergeable ? this.sumMatchCounts() : taskCount,
       rows,
       boundaryRow:
         knownRows.length > rows.length
@@ -95,10 +86,7 @@ export class SnapshotUpdater {
   }
 
   private sumMatchCounts(): number {
-    const matchCount = this.shardMatchCounts.reduce(
-      (sum, count) => sum + count,
-    );
-    return Math.min(matchCount, this.view.limit ?? Infinity);
+    return this.shardMatchCounts.reduce((sum, count) => sum + count);
   }
 
   /** Rows past the boundary are dropped: an unread shard may precede them. */
@@ -114,7 +102,9 @@ export class SnapshotUpdater {
       ...addedTasks,
       ...(sentinel ? [sentinel] : []),
     ];
-    const mergedRows = flattenGroups(arrangeTasks(this.rowOrder, tasks).groups);
+    const mergedRows = flattenGroups(
+      arrangeTasks(this.retention.rowOrder, tasks).groups,
+    );
     if (boundaryRow === null) return mergedRows;
     const boundaryIndex = mergedRows.findIndex(
       row => row.task === sentinel && row.groupKey === boundaryRow.groupKey,

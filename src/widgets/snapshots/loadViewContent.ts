@@ -10,9 +10,9 @@ import {
   createTaskContext,
   type VaultConfig,
 } from '../../vault/settings/vaultConfig';
-import { MAX_ROW_COUNT } from '../widgetPrefs';
 import { loadDependencies } from './loadDependencies';
 import { refreshSnapshots } from './refreshSnapshots';
+import { resolveSnapshot, SPARE_ROW_COUNT } from './retention';
 import { createEmptySnapshot } from './Snapshot';
 import {
   readSnapshotFile,
@@ -65,7 +65,7 @@ async function refreshFile(
         storedSnapshots.find(snapshot => snapshot.date === date) ??
         createEmptySnapshot(date),
     })),
-    shouldRefill ? 2 * MAX_ROW_COUNT : MAX_ROW_COUNT,
+    shouldRefill ? SPARE_ROW_COUNT / 2 : 0,
   );
   if (refreshedDays === null) return null;
   const snapshots = refreshedDays.map(day => day.snapshot);
@@ -97,11 +97,8 @@ export async function loadViewContent(
   if (file !== storedFile) await writeSnapshotFile(store, config, view, file);
 
   const days = compiledDays.map(({ date, compiledView }) => {
-    const { taskCount, rows } =
-      findDay(file.snapshots, date) ?? createEmptySnapshot(date);
-    // The snapshot of an ungrouped view has spare rows past the view's limit.
-    const rowLimit = compiledView.groupers.length === 0 ? taskCount : undefined;
-    return { date, compiledView, taskCount, rows: rows.slice(0, rowLimit) };
+    const snapshot = findDay(file.snapshots, date) ?? createEmptySnapshot(date);
+    return { date, compiledView, ...resolveSnapshot(compiledView, snapshot) };
   });
   return { status: 'ready', revision: file.revision, days };
 }

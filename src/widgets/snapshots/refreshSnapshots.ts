@@ -3,7 +3,8 @@ import type { DependencyIndex } from '../../core/views/dependencies';
 import type { AppGroupStore } from '../../vault/AppGroupStore';
 import type { IndexManifest } from '../../vault/index/manifest';
 import { readShard, SHARD_COUNT } from '../../vault/index/shard';
-import { createEmptySnapshot, hasEnoughRows, type Snapshot } from './Snapshot';
+import { createEmptySnapshot, type Snapshot } from './Snapshot';
+import { getRetention } from './retention';
 import { SnapshotUpdater } from './SnapshotUpdater';
 
 export interface ViewDay {
@@ -48,23 +49,28 @@ async function mergeStaleShards(
 
 /**
  * Brings snapshots up to date with the index, and rebuilds those left with fewer
- * than `minRowCount` rows. A current snapshot keeps its identity. Resolves to
- * `null` if a shard is unusable.
+ * than `minSpareRowCount` spare rows. A current snapshot keeps its identity.
+ * Resolves to `null` if a shard is unusable.
  */
 export async function refreshSnapshots(
   source: SnapshotSource,
   days: ViewDay[],
-  minRowCount: number,
+  minSpareRowCount: number,
 ): Promise<ViewDay[] | null> {
-  const mergedDays = await mergeStaleShards(source, days);
-  if (mergedDays === null) return null;
-  if (mergedDays.every(day => hasEnoughRows(day.snapshot, minRowCount))) {
-    return mergedDays;
+  function hasEnoughRows({ compiledView, snapshot }: ViewDay): boolean {
+    const { requiredRowCount } = getRetention(compiledView);
+    return (
+      snapshot.boundaryRow === null ||
+      snapshot.rows.length >= requiredRowCount + minSpareRowCount
+    );
   }
+
+  const mergedDays = await mergeStaleShards(source, days);
+  if (mergedDays === null || mergedDays.every(hasEnoughRows)) return mergedDays;
   return mergeStaleShards(
     source,
     mergedDays.map(day =>
-      hasEnoughRows(day.snapshot, minRowCount)
+      hasEnoughRows(day)
         ? day
         : { ...day, snapshot: createEmptySnapshot(day.snapshot.date) },
     ),

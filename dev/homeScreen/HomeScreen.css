@@ -52,13 +52,21 @@
   margin: 6px 8px 0;
 }
 
+.column {
+  display: grid;
+  gap: 16px;
+}
+
 .lock-screen {
   display: grid;
-  gap: 20px;
-  padding: 20px;
-  color: #a7b3c6;
+  justify-items: center;
+  padding: 6px 8px;
   background: #162238;
-  border-radius: 24px;
+  border-radius: 22px;
+}
+
+.lock-screen figcaption {
+  display: none;
 }
 
 .panel {

@@ -1,3 +1,4 @@
+import type { WidgetFamily } from '../../src/widgets/WidgetModel';
 import { emitEvent } from '../services/previewEvents';
 import './HomeScreen.css';
 import { HostedWidget } from './HostedWidget';
@@ -11,53 +12,29 @@ export function HomeScreen({ hasApp }: { hasApp: boolean }) {
     else location.assign(`/app?link=${encodeURIComponent(url)}`);
   }
 
+  function renderWidget(family: WidgetFamily, label: string) {
+    return <HostedWidget family={family} label={label} onOpenLink={openLink} />;
+  }
+
   return (
     <div className="desktop">
       {hasApp && <iframe className="phone" title="Checkline" src="/app" />}
       <main className="home-screen">
-        <section className="widgets" aria-label="Home Screen">
-          <HostedWidget
-            family="medium"
-            label="Medium widget"
-            onOpenLink={openLink}
-          />
-          <HostedWidget
-            family="small"
-            label="Small widget"
-            onOpenLink={openLink}
-          />
-          <HostedWidget
-            family="large"
-            label="Large widget"
-            onOpenLink={openLink}
-          />
-          <section className="lock-screen" aria-label="Lock Screen">
-            <HostedWidget
-              family="inline"
-              label="Inline widget"
-              onOpenLink={openLink}
-            />
-            <HostedWidget
-              family="rectangular"
-              label="Rectangular widget"
-              onOpenLink={openLink}
-            />
-            <HostedWidget
-              family="circular"
-              label="Circular widget"
-              onOpenLink={openLink}
-            />
-          </section>
-          <HostedWidget
-            family="extraLarge"
-            label="Extra large widget"
-            onOpenLink={openLink}
-          />
-          <HostedWidget
-            family="extraLargePortrait"
-            label="Extra large portrait widget"
-            onOpenLink={openLink}
-          />
+        <section className="widgets" aria-label="Widgets">
+          <div className="column">
+            {renderWidget('medium', 'Medium widget')}
+            <div className="widgets">
+              {renderWidget('small', 'Small widget')}
+              <div className="lock-screen">
+                {renderWidget('inline', 'Inline widget')}
+                {renderWidget('rectangular', 'Rectangular widget')}
+                {renderWidget('circular', 'Circular widget')}
+              </div>
+            </div>
+          </div>
+          {renderWidget('large', 'Large widget')}
+          {renderWidget('extraLarge', 'Extra large widget')}
+          {renderWidget('extraLargePortrait', 'Extra large portrait widget')}
         </section>
         <section className="panels" aria-label="Preview controls">
           {!hasApp && <a href="/app">Open the app</a>}

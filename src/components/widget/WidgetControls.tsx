@@ -12,6 +12,9 @@ import { Icon } from '../Icon';
 import { TapTarget } from './TapTarget';
 import { WidgetText } from './WidgetText';
 
+/** The largest size at which two labels fit side by side in a small widget. */
+const LABEL_ONLY_FONT_SIZE = 11;
+
 export function BadgeView({
   badge,
   metrics,
@@ -37,10 +40,16 @@ export function BadgeView({
 interface ButtonViewProps {
   button: WidgetButton;
   metrics: WidgetMetrics;
+  isLabelOnly?: boolean;
   style: StyleProp<ViewStyle>;
 }
 
-export function ButtonView({ button, metrics, style }: ButtonViewProps) {
+export function ButtonView({
+  button,
+  metrics,
+  isLabelOnly,
+  style,
+}: ButtonViewProps) {
   const colors = usePalette();
   const { foreground, container } = TONE_COLORS[button.tone];
   return (
@@ -49,14 +58,18 @@ export function ButtonView({ button, metrics, style }: ButtonViewProps) {
       aria-label={button.accessibilityLabel}
       style={[styles.button, { backgroundColor: colors[container] }, style]}
     >
-      <Icon
-        name={button.icon}
-        color={foreground}
-        size={metrics.titleFontSize}
-      />
+      {!isLabelOnly && (
+        <Icon
+          name={button.icon}
+          color={foreground}
+          size={metrics.titleFontSize}
+        />
+      )}
       {!!button.label && (
         <WidgetText
-          size={metrics.captionFontSize + 1}
+          size={
+            isLabelOnly ? LABEL_ONLY_FONT_SIZE : metrics.captionFontSize + 1
+          }
           font="semibold"
           color={foreground}
         >
@@ -70,7 +83,7 @@ export function ButtonView({ button, metrics, style }: ButtonViewProps) {
 export function HeaderButtonView({
   button,
   metrics,
-}: Omit<ButtonViewProps, 'style'>) {
+}: Pick<ButtonViewProps, 'button' | 'metrics'>) {
   const size = metrics.headerHeight;
   const style = [
     styles.pill,

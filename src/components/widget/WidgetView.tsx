@@ -4,7 +4,6 @@ import { shadows } from '../../theme/metrics';
 import { createStyleHook } from '../../theme/usePalette';
 import type {
   HomeScreenModel,
-  WidgetMetrics,
   WidgetModel,
   WidgetPane,
   WidgetTap,
@@ -17,26 +16,30 @@ import { TapHandlerContext } from './TapTarget';
 
 function PaneView({
   pane,
-  metrics,
+  model,
 }: {
   pane: WidgetPane;
-  metrics: WidgetMetrics;
+  model: HomeScreenModel;
 }) {
+  const { family, metrics } = model;
   switch (pane.kind) {
     case 'list':
       return <ListPaneView pane={pane} metrics={metrics} />;
     case 'actions':
-      return <ActionPaneView pane={pane} metrics={metrics} />;
+      return (
+        <ActionPaneView
+          pane={pane}
+          metrics={metrics}
+          isNarrow={family === 'small'}
+        />
+      );
     case 'message':
       return <MessagePaneView pane={pane} metrics={metrics} />;
   }
 }
 
-function HomeScreenView({
-  model: { family, panes, metrics },
-}: {
-  model: HomeScreenModel;
-}) {
+function HomeScreenView({ model }: { model: HomeScreenModel }) {
+  const { family, panes, metrics } = model;
   const styles = useStyles();
   const isSideBySide = family === 'extraLarge';
   const padding = {
@@ -55,7 +58,7 @@ function HomeScreenView({
             />
           )}
           <View style={[styles.pane, padding]}>
-            <PaneView pane={pane} metrics={metrics} />
+            <PaneView pane={pane} model={model} />
           </View>
         </Fragment>
       ))}

@@ -10,7 +10,7 @@ export const WIDGET_SIZES: Record<
   large: { width: 364, height: 382 },
   extraLarge: { width: 772, height: 382 },
   extraLargePortrait: { width: 364, height: 594 },
-  inline: { width: 172, height: 26 },
-  rectangular: { width: 172, height: 76 },
-  circular: { width: 68, height: 68 },
+  inline: { width: 156, height: 24 },
+  rectangular: { width: 156, height: 68 },
+  circular: { width: 66, height: 66 },
 };

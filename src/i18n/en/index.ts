@@ -1,3 +1,4 @@
+import { android } from './android';
 import { capture } from './capture';
 import { common } from './common';
 import { dates } from './dates';
@@ -13,6 +14,7 @@ import { views } from './views';
 import { widgets } from './widgets';
 
 export const en = {
+  android,
   capture,
   common,
   dates,

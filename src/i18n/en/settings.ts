@@ -22,7 +22,7 @@ export const settings = {
   },
   deviceSection: 'This device only',
   vault: 'Vault',
-  textSize: 'Widget text',
+  textSize: 'Text size',
   textSizes: { S: 'Small', M: 'Medium', L: 'Large' },
   rowCount: 'Widget rows',
   privacy: {

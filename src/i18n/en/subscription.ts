@@ -19,7 +19,7 @@ export const subscription = {
       apple: 'Home and Lock Screen widgets',
       android: 'Home screen widgets',
     },
-    widgetsDetail: 'Complete, move and undo without opening an app.',
+    widgetsDetail: 'Complete, move and undo in one tap.',
     devicesTitle: {
       apple: 'iPhone, iPad and Mac',
       android: 'Android phones and tablets',
@@ -65,6 +65,13 @@ export const subscription = {
       large: 'Large',
       extraLarge: 'Extra large',
       lockScreen: 'Lock Screen',
+    },
+    shortSizes: {
+      small: 'S',
+      medium: 'M',
+      large: 'L',
+      extraLarge: 'XL',
+      lockScreen: 'Lock',
     },
     descriptions: {
       small: 'Your next tasks in one square.',

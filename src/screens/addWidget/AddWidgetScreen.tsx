@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
-import { Chip } from '../../components/Chip';
 import { Screen } from '../../components/Screen';
 import { BarHeader } from '../../components/ScreenHeader';
 import { SectionLabel } from '../../components/SectionLabel';
+import { SegmentedControl } from '../../components/SegmentedControl';
 import { useServices } from '../../components/ServicesContext';
 import { useSubscriptionStatus } from '../../components/subscription/useSubscriptionStatus';
 import type { RootScreenProps } from '../../navigation/types';
@@ -22,7 +22,11 @@ export function AddWidgetScreen({ navigation }: RootScreenProps<'AddWidget'>) {
   const [size, setSize] = useState<SizeOption>('medium');
   const sizeOptions = SIZE_OPTIONS.filter(
     option => option !== 'lockScreen' || platform === 'ios',
-  );
+  ).map(option => ({
+    value: option,
+    label: t(`shortSizes.${option}`),
+    accessibilityLabel: t(`sizes.${option}`),
+  }));
   return (
     <Screen
       header={<BarHeader title={t('title')} />}
@@ -35,22 +39,20 @@ export function AddWidgetScreen({ navigation }: RootScreenProps<'AddWidget'>) {
         )
       }
     >
-      <View role="radiogroup" aria-label={t('size')} style={styles.sizes}>
-        {sizeOptions.map(option => (
-          <Chip
-            key={option}
-            label={t(`sizes.${option}`)}
-            isSelected={option === size}
-            onPress={() => setSize(option)}
-          />
-        ))}
-      </View>
+      <SegmentedControl
+        label={t('size')}
+        options={sizeOptions}
+        value={size}
+        onChange={setSize}
+      />
       <SizePreview size={size} />
       <AppText
         variant="secondary"
         color="onSurfaceVariant"
         style={styles.description}
       >
+        <AppText variant="bodyStrong">{t(`sizes.${size}`)}</AppText>
+        {'\n'}
         {t(`descriptions.${size}`)}
       </AppText>
       <SectionLabel>{t('stepsTitle')}</SectionLabel>
@@ -64,6 +66,5 @@ export function AddWidgetScreen({ navigation }: RootScreenProps<'AddWidget'>) {
 }
 
 const styles = StyleSheet.create({
-  sizes: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
   description: { textAlign: 'center' },
 });

@@ -31,7 +31,7 @@ export const test = baseTest.extend<
       const server = await startPreviewServer(vaultPath, {
         cacheDir: join(temporaryPath, 'node_modules/.vite'),
         logLevel: 'error',
-        server: { port: 0, watch: null },
+        server: { port: 0, hmr: false },
       });
       await provide({ url: server.resolvedUrls!.local[0]!, vaultPath });
       await server.close();

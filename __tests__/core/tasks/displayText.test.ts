@@ -24,6 +24,7 @@ test.each([
   ['Ask #work about pay #money #later', 'Ask #work about pay'],
   ['Check [[Packing #winter]]', 'Check Packing > winter'],
   ['#shopping', '#shopping'],
+  ['[See \\[https://example.com\\]](a.md)', 'See [https://example.com]'],
   ['Type \\<b> and \\[a:: b]', 'Type <b> and [a:: b]'],
   ['Oil\u00A0the  gate', 'Oil the gate'],
 ])('%j is shown as %j', (text, expected) => {

@@ -11,7 +11,7 @@ export interface InlineSpan {
 }
 
 // A bare URL ends at a symbol or an emoji, which may start a field.
-const URL_CHARACTER = String.raw`[^\s<>[\]()"\x60\u2300-\u2BFF\u3000-\u303F\uD800-\uDFFF\uFF00-\uFF0F]`;
+const URL_CHARACTER = String.raw`[^\s<>[\]()"\\\x60\u2300-\u2BFF\u3000-\u303F\uD800-\uDFFF\uFF00-\uFF0F]`;
 const TOKEN_PATTERN = new RegExp(
   [
     String.raw`\\.`,

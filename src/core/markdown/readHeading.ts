@@ -1,6 +1,6 @@
 import type { HeadingBlock } from './types';
 
-const ATX_HEADING_PATTERN = /^ {0,3}(#{1,6})(?:\s|$)/;
+const ATX_HEADING_PATTERN = / {0,3}#{1,6}(?!\S)/y;
 const CLOSING_SEQUENCE_PATTERN = /(?:^|\s)#+$/;
 const UNDERLINE_PATTERN = /^ {0,3}(?:=+|-{2,})\s*$/;
 
@@ -9,14 +9,15 @@ export function readAtxHeading(
   line: string,
   lineIndex: number,
 ): HeadingBlock | null {
-  const match = ATX_HEADING_PATTERN.exec(line);
-  if (!match) return null;
-  const text = line.slice(match[0].length).trim();
+  ATX_HEADING_PATTERN.lastIndex = 0;
+  if (!ATX_HEADING_PATTERN.test(line)) return null;
+  const markerEndIndex = ATX_HEADING_PATTERN.lastIndex;
+  const text = line.slice(markerEndIndex).trim();
   return {
     kind: 'heading',
     lineIndex,
     endLineIndex: lineIndex + 1,
-    level: match[1]?.length ?? 1,
+    level: markerEndIndex - line.indexOf('#'),
     text: text.endsWith('#')
       ? text.replace(CLOSING_SEQUENCE_PATTERN, '').trimEnd()
       : text,

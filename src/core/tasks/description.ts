@@ -43,12 +43,20 @@ function removeWholeWord(text: string, word: string): string {
   return joinText(result, text.slice(keptIndex));
 }
 
+function hasIrregularTagSpacing(text: string): boolean {
+  for (
+    let index = text.indexOf('#', 2);
+    index !== -1;
+    index = text.indexOf('#', index + 1)
+  ) {
+    if (text[index - 1] !== ' ' || text[index - 2] === ' ') return true;
+  }
+  return false;
+}
+
 /** Puts one plain space before each trailing tag, as the Tasks plugin does. */
 function respaceTrailingTags(text: string): string {
-  const isIrregular =
-    text.includes('#') &&
-    (text.includes('  #') || text.includes('\t#') || text.includes('\u00A0#'));
-  if (!isIrregular) return text;
+  if (!hasIrregularTagSpacing(text)) return text;
   const { leadingText, trailingTags } = splitTrailingTags(text);
   return joinText(leadingText, trailingTags.join(' '));
 }

@@ -18,8 +18,8 @@ export interface TaskField {
   endIndex: number;
   /** As written, except that a priority emoji gives the priority's name. */
   value: string;
-  /** For a date field: whether the date is impossible, such as 30 February. */
-  isInvalidDate: boolean;
+  /** The value is an impossible date, such as 30 February, or is not a rule. */
+  isInvalid: boolean;
 }
 
 interface FieldReader {
@@ -70,35 +70,37 @@ const MARKER_PATTERN = new RegExp(
 const SQUARE_BRACKET_END_PATTERN = /\s*\](?:\s*,)?/y;
 const ROUND_BRACKET_END_PATTERN = /\s*\)(?:\s*,)?/y;
 
-function includeClosingBracket(
-  field: TaskField,
+/** The index after the bracket that closes a Dataview field, or -1. */
+function findBracketEnd(
   body: string,
-): TaskField | null {
+  startIndex: number,
+  valueEndIndex: number,
+): number {
   const pattern =
-    body[field.startIndex] === '['
+    body[startIndex] === '['
       ? SQUARE_BRACKET_END_PATTERN
       : ROUND_BRACKET_END_PATTERN;
-  pattern.lastIndex = field.endIndex;
-  if (!pattern.test(body)) return null;
-  field.endIndex = pattern.lastIndex;
-  return field;
+  pattern.lastIndex = valueEndIndex;
+  return pattern.test(body) ? pattern.lastIndex : -1;
 }
 
-/** An emoji rule has no closing bracket, so its end depends on its words. */
+/** Text may follow a rule. After an emoji, that text belongs to the description. */
 function excludeTextAfterRule(
   field: TaskField,
   body: string,
 ): TaskField | null {
   const ruleText = findRecurrenceText(field.value);
   if (ruleText !== null) {
-    field.endIndex -= field.value.length - ruleText.length;
+    if (field.format === 'emoji')
+      field.endIndex -= field.value.length - ruleText.length;
     field.value = ruleText;
     return field;
   }
-  if (/^every\b/i.test(field.value)) return field;
   const isDecoration =
-    field.startIndex === 0 || /^\p{L}/u.test(body.charAt(field.endIndex));
-  return isDecoration ? null : field;
+    field.format === 'emoji' &&
+    !/^every\b/i.test(field.value) &&
+    (field.startIndex === 0 || /^\p{L}/u.test(body.charAt(field.endIndex)));
+  return isDecoration ? null : { ...field, isInvalid: true };
 }
 
 function readField(body: string, marker: RegExpExecArray): TaskField | null {
@@ -121,6 +123,8 @@ function readField(body: string, marker: RegExpExecArray): TaskField | null {
     endIndex = valuePattern.lastIndex;
   }
   if (value === undefined) return null;
+  if (!emoji) endIndex = findBracketEnd(body, startIndex, endIndex);
+  if (endIndex === -1) return null;
 
   const field: TaskField = {
     name,
@@ -128,10 +132,10 @@ function readField(body: string, marker: RegExpExecArray): TaskField | null {
     startIndex,
     endIndex,
     value,
-    isInvalidDate:
+    isInvalid:
       unvalidatedDate !== undefined && !isValidIsoDate(unvalidatedDate),
   };
-  if (!emoji) return includeClosingBracket(field, body);
+
   return name === 'recurrence' ? excludeTextAfterRule(field, body) : field;
 }
 

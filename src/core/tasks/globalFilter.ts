@@ -24,3 +24,10 @@ export function containsGlobalFilter(
 ): boolean {
   return getUnicodeForms(globalFilter).some(form => text.includes(form));
 }
+
+export function excludeGlobalFilter(
+  tags: readonly string[],
+  globalFilter: string,
+): string[] {
+  return tags.filter(tag => !getUnicodeForms(globalFilter).includes(tag));
+}

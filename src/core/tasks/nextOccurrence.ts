@@ -1,10 +1,7 @@
 import { addDays, getDayDifference, isValidIsoDate } from '../dates/isoDate';
 import type { IsoDate } from '../dates/types';
 import { getNextDate } from '../recurrence/getNextDate';
-import {
-  findRecurrenceText,
-  parseRecurrence,
-} from '../recurrence/parseRecurrence';
+import { parseRecurrence } from '../recurrence/parseRecurrence';
 import { removeFields, setDateField } from './editFields';
 import { getStatusSymbol } from './statuses';
 import { getTaskFormat } from './taskBody';
@@ -54,7 +51,7 @@ export function createNextOccurrence(
   ruleText: string,
   context: TaskContext,
 ): NextOccurrence | null {
-  const rule = parseRecurrence(findRecurrenceText(ruleText) ?? '');
+  const rule = parseRecurrence(ruleText);
   if (!rule) return null;
   let nextLine = copyAsNewTask(line, context);
   const names = getMovingDateFields(context);
@@ -72,7 +69,7 @@ export function createNextOccurrence(
   const dayOffset = getDayDifference(nextDate, referenceDate);
   for (const name of names) {
     const field = getField(nextLine, name);
-    if (!field || field.isInvalidDate) continue;
+    if (!field || field.isInvalid) continue;
     const movedDate = addDays(field.value, dayOffset);
     if (!isValidIsoDate(movedDate)) return null;
     nextLine = setDateField(nextLine, name, movedDate, field.format);

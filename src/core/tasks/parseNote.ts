@@ -5,10 +5,10 @@ import { splitLines } from '../markdown/lines';
 import { hasCommentDelimiter } from '../markdown/readComment';
 import { scanBlocks } from '../markdown/scanBlocks';
 import type { ChecklistItemBlock } from '../markdown/types';
-import { findRecurrenceText } from '../recurrence/parseRecurrence';
+
 import { getDescription } from './description';
 import { getFilenameDate } from './filenameDate';
-import { containsGlobalFilter } from './globalFilter';
+import { containsGlobalFilter, excludeGlobalFilter } from './globalFilter';
 import type { TaskField } from './findFields';
 import { getStatusDefinition, TASK_STATUS_BY_TYPE } from './statuses';
 import { findTags } from './tags';
@@ -20,7 +20,6 @@ import {
 } from './taskBody';
 import type { Priority, Task, TaskContext } from './types';
 
-const IRREGULAR_SPACE_PATTERN = /\s{2,}|[^\S ]/g;
 const EMPTY_LIST: readonly never[] = [];
 /** Indentation after the last quote marker and its one optional space. */
 const SUB_ITEM_PATTERN = /^(?:[\s>]*> |[\s>]*>(?! ))?\s+[^\s>]/;
@@ -29,18 +28,13 @@ function isScheduleField({ name }: TaskField): boolean {
   return name === 'due' || name === 'scheduled' || name === 'start';
 }
 
-function assignField(
-  task: Task,
-  { name, value, isInvalidDate }: TaskField,
-): void {
+function assignField(task: Task, { name, value, isInvalid }: TaskField): void {
   switch (name) {
     case 'priority':
       task.priority = value.toLowerCase() as Priority;
       break;
     case 'recurrence':
-      task.recurrence =
-        findRecurrenceText(value)?.replace(IRREGULAR_SPACE_PATTERN, ' ') ??
-        null;
+      task.recurrence = isInvalid ? null : value.replace(/\s+/g, ' ');
       break;
     case 'id':
       task.dependencyId = value;
@@ -51,14 +45,12 @@ function assignField(
     case 'onCompletion':
       break;
     default:
-      task[name] = isInvalidDate ? null : value;
-      if (isInvalidDate || task.invalidDateFields !== EMPTY_LIST) {
+      task[name] = isInvalid ? null : value;
+      if (isInvalid || task.invalidDateFields !== EMPTY_LIST) {
         const otherNames = task.invalidDateFields.filter(
           other => other !== name,
         );
-        task.invalidDateFields = isInvalidDate
-          ? [name, ...otherNames]
-          : otherNames;
+        task.invalidDateFields = isInvalid ? [name, ...otherNames] : otherNames;
       }
   }
 }
@@ -104,10 +96,11 @@ function parseTask(
     isSubItem: item.prefix.length > 2 && SUB_ITEM_PATTERN.test(item.prefix),
   };
   // From right to left, so that the leftmost of duplicate fields counts.
-  for (let index = fields.length - 1; index >= 0; index--)
+  for (let index = fields.length - 1; index >= 0; index--) {
     assignField(task, fields[index] as TaskField);
+  }
   if (context.globalFilter)
-    task.tags = task.tags.filter(tag => tag !== context.globalFilter);
+    task.tags = excludeGlobalFilter(task.tags, context.globalFilter);
   if (context.filenameDate && !fields.some(isScheduleField)) {
     task.scheduled = getFilenameDate(path, context.filenameDate);
   }

@@ -1,5 +1,6 @@
 const TAG = String.raw`#[^\s!@#$%^&*(),.?":{}|<>]+`;
 const TAG_PATTERN = new RegExp(TAG, 'y');
+const NO_TAGS: readonly string[] = [];
 const WHOLE_TAG_PATTERN = new RegExp(`^${TAG}$`);
 
 /** Whether all of `word` is one tag, including its `#`. */
@@ -8,8 +9,8 @@ export function isTag(word: string): boolean {
 }
 
 /** In order, with duplicates. A tag starts the text or follows whitespace. */
-export function findTags(text: string): string[] {
-  const tags: string[] = [];
+export function findTags(text: string): readonly string[] {
+  let tags: string[] | undefined;
   for (
     let index = text.indexOf('#');
     index !== -1;
@@ -18,10 +19,13 @@ export function findTags(text: string): string[] {
     const previousCharacter = text.charAt(index - 1);
     if (previousCharacter !== ' ' && previousCharacter.trim() !== '') continue;
     TAG_PATTERN.lastIndex = index;
-    if (TAG_PATTERN.test(text))
-      tags.push(text.slice(index, TAG_PATTERN.lastIndex));
+    if (!TAG_PATTERN.test(text)) continue;
+    const tag = text.slice(index, TAG_PATTERN.lastIndex);
+    // Every task keeps this array, and a push would reserve room for many tags.
+    if (tags) tags.push(tag);
+    else tags = [tag];
   }
-  return tags;
+  return tags ?? NO_TAGS;
 }
 
 /** Splits trimmed `text` into the tags at its end and the text before them. */

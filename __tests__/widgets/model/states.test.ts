@@ -97,7 +97,7 @@ test('an invalid query names its cause and links to the view', async () => {
 
 test.each([
   ['2027-01-13', 'Next: tomorrow'],
-  ['2027-01-15', 'Next: Friday'],
+  ['2027-01-14', 'Next: Thursday'],
   ['2027-06-01', null],
 ])('an empty view with a task due %s is all done', async (due, detail) => {
   const widgets = await createTestWidgets({ note: `- [ ] Later 📅 ${due}` });

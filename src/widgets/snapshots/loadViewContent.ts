@@ -21,7 +21,7 @@ import {
 } from './snapshotFile';
 import { findDay, type ViewContent } from './ViewContent';
 
-const DAY_COUNT = 4;
+const DAY_COUNT = 3;
 
 export interface ContentRequest {
   store: AppGroupStore;

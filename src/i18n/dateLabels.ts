@@ -35,7 +35,7 @@ function getMonthName(month: number, length: NameLength): string {
   );
 }
 
-export function formatWeekday(date: IsoDate, length: NameLength): string {
+function formatWeekday(date: IsoDate, length: NameLength): string {
   return getWeekdayNames(length)[getWeekdayIndex(date)] ?? '';
 }
 

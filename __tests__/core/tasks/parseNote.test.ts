@@ -163,6 +163,10 @@ describe('global filter', () => {
 });
 
 describe('position', () => {
+  test('front matter that ends below a blank line holds no task', () => {
+    expect(parseTasks('---\na: |\n  - [ ] Mow\n\n---\nText')).toEqual([]);
+  });
+
   test('the heading is the nearest one above', () => {
     expect(
       parseTasks('- [ ] a\n# One\n### Two\n- [ ] b').map(task => task.heading),

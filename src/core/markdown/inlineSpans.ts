@@ -133,13 +133,17 @@ export function findInlineSpans(text: string): InlineSpan[] {
   return spans;
 }
 
-/** Overwrites each span with letters, so that a pattern finds no syntax in it. */
-export function maskSpans(text: string, spans: readonly InlineSpan[]): string {
+/** Overwrites the ordered `spans`, so that a pattern finds no syntax in them. Indexes stay. */
+export function maskSpans(
+  text: string,
+  spans: readonly Pick<InlineSpan, 'startIndex' | 'endIndex'>[],
+  maskCharacter = 'x',
+): string {
   let maskedText = '';
   for (const { startIndex, endIndex } of spans) {
     maskedText +=
       text.slice(maskedText.length, startIndex) +
-      'x'.repeat(endIndex - startIndex);
+      maskCharacter.repeat(endIndex - startIndex);
   }
   return maskedText + text.slice(maskedText.length);
 }

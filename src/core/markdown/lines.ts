@@ -51,10 +51,7 @@ export function joinNoteLines({
 }
 
 /** The ending of the line at `lineIndex`, else the last one in the note, else LF. */
-export function getLineEnding(
-  { lineEndings }: NoteLines,
-  lineIndex: number,
-): string {
+function getLineEnding({ lineEndings }: NoteLines, lineIndex: number): string {
   return lineEndings[lineIndex] ?? lineEndings.at(-1) ?? '\n';
 }
 

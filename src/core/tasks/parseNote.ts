@@ -1,5 +1,6 @@
 import { hashText } from '../hash';
 import { assertLineLength, assertNoteSize } from '../limits';
+import { getChecklistText } from '../markdown/checklistText';
 import { findFirstUrl } from '../markdown/inlineSpans';
 import { splitLines } from '../markdown/lines';
 import { hasCommentDelimiter } from '../markdown/readComment';
@@ -93,7 +94,7 @@ function parseTask(
     link: findFirstUrl(text),
     dependencyId: null,
     dependsOn: EMPTY_LIST,
-    isSubItem: item.prefix.length > 2 && SUB_ITEM_PATTERN.test(item.prefix),
+    isSubItem: item.prefix !== '- ' && SUB_ITEM_PATTERN.test(item.prefix),
   };
   // From right to left, so that the leftmost of duplicate fields counts.
   for (let index = fields.length - 1; index >= 0; index--) {
@@ -107,19 +108,6 @@ function parseTask(
   return task;
 }
 
-/** Rules out most notes without tasks, far faster than a scan of their lines. */
-function mayHaveCheckbox(content: string): boolean {
-  for (
-    let index = content.indexOf('[');
-    index !== -1;
-    index = content.indexOf('[', index + 1)
-  ) {
-    // An emoji as the status symbol takes two code units.
-    if (content[index + 2] === ']' || content[index + 3] === ']') return true;
-  }
-  return false;
-}
-
 /** @throws LimitError if the note, or one of its task lines, is too long. */
 export function parseNote(
   path: string,
@@ -127,12 +115,13 @@ export function parseNote(
   context: TaskContext,
 ): Task[] {
   assertNoteSize(path, content);
-  if (!mayHaveCheckbox(content)) return [];
-  const lines = splitLines(content);
+  const checklistText = getChecklistText(content);
+  if (checklistText === '') return [];
+  const lines = splitLines(checklistText);
   const { globalFilter } = context;
   const tasks: Task[] = [];
   let heading: string | null = null;
-  const blocks = scanBlocks(lines, hasCommentDelimiter(content));
+  const blocks = scanBlocks(lines, hasCommentDelimiter(checklistText));
   for (let index = 0, block; (block = blocks[index]); index++) {
     if (block.kind === 'heading') heading = block.text || null;
     if (block.kind !== 'checklist_item') continue;

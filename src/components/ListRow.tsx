@@ -104,7 +104,7 @@ const styles = StyleSheet.create({
     gap: spacing.md,
   },
   stackedBody: { flex: 1, alignItems: 'flex-start', gap: spacing.xs },
-  labels: { flexGrow: 1, flexShrink: 1, paddingVertical: 2 },
+  labels: { flexGrow: 1, flexShrink: 1, paddingVertical: spacing.xs },
   value: { maxWidth: '55%', textAlign: 'right' },
   disabled: { opacity: 0.5 },
 });

@@ -38,6 +38,7 @@ export function Sheet({ isOpen, onHidden, ...panelProps }: SheetProps) {
       backdropOpacity={0.56}
       backdropTransitionInTiming={durations.medium}
       backdropTransitionOutTiming={durations.short}
+      useNativeDriver
       deviceWidth={width}
       deviceHeight={height}
       supportedOrientations={['portrait', 'landscape']}

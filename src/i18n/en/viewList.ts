@@ -4,7 +4,7 @@ export const viewList = {
   addWidget: 'Add a widget',
   newView: 'New view',
   importViews: 'Import from your notes',
-  importDetail: 'Turn the Tasks queries in your notes into views.',
+  importDetail: 'Turn your Tasks queries into views.',
   card: {
     editHint: 'Opens the view editor',
     showAll: 'Show all {{count}}',

@@ -47,7 +47,11 @@ export function DirectoryTree({
           <CardSlice
             isFirst={index === 0}
             isLast={index === rows.length - 1}
-            style={styles.slice}
+            style={[
+              styles.slice,
+              index === 0 && styles.firstSlice,
+              index === rows.length - 1 && styles.lastSlice,
+            ]}
           >
             <DirectoryRow
               {...item}
@@ -77,5 +81,7 @@ export function DirectoryTree({
 const styles = StyleSheet.create({
   header: { gap: spacing.md, paddingBottom: spacing.md },
   footer: { gap: spacing.md, paddingTop: spacing.md },
+  firstSlice: { paddingTop: 6 },
+  lastSlice: { paddingBottom: 6 },
   slice: { paddingHorizontal: 0 },
 });

@@ -11,7 +11,6 @@ import { selectViews } from '../../store/settingsSlice';
 import { deleteView, moveView } from '../../store/settingsThunks';
 import { DeleteViewSheet } from '../viewEditor/DeleteViewSheet';
 import { ReorderableList } from './reorder/ReorderableList';
-import type { ScrollViewRef } from './reorder/useAutoScroll';
 import { ViewCard } from './ViewCard';
 import {
   COMMAND_ICONS,
@@ -19,7 +18,7 @@ import {
   type ViewCommand,
 } from './viewCommands';
 
-export function ViewCards({ scrollRef }: { scrollRef: ScrollViewRef }) {
+export function ViewCards() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
@@ -57,7 +56,6 @@ export function ViewCards({ scrollRef }: { scrollRef: ScrollViewRef }) {
     <>
       <ReorderableList
         items={views}
-        scrollRef={scrollRef}
         onMove={moveViewTo}
         renderItem={view => (
           <ViewCard

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import { FloatingButton } from '../../components/FloatingButton';
 import { IconButton } from '../../components/IconButton';
 import { ListCard } from '../../components/ListCard';
@@ -18,6 +17,7 @@ import { selectViews } from '../../store/settingsSlice';
 import { spacing } from '../../theme/metrics';
 import { NoViews } from './NoViews';
 import { NoteProblemsBanner } from './NoteProblemsBanner';
+import { AutoScrollView } from './reorder/AutoScrollView';
 import { SettingsProblemBanner } from './SettingsProblemBanner';
 import { ViewCards } from './ViewCards';
 
@@ -26,7 +26,6 @@ export function ViewsScreen() {
   const navigation = useNavigation();
   const today = useAppSelector(selectToday);
   const hasViews = useAppSelector(state => selectViews(state).length > 0);
-  const scrollRef = useAnimatedRef<Animated.ScrollView>();
   const { contentContainerStyle } = useScrollProps();
   const refreshControl = useVaultRefreshControl();
   const newViewAction = {
@@ -59,19 +58,14 @@ export function ViewsScreen() {
         />
       }
     >
-      <Animated.ScrollView
-        ref={scrollRef}
+      <AutoScrollView
         refreshControl={refreshControl}
         contentContainerStyle={[contentContainerStyle, styles.content]}
       >
         <SettingsProblemBanner />
         <NoteProblemsBanner />
         <ScanStatus />
-        {hasViews ? (
-          <ViewCards scrollRef={scrollRef} />
-        ) : (
-          <NoViews action={newViewAction} />
-        )}
+        {hasViews ? <ViewCards /> : <NoViews action={newViewAction} />}
         <ListCard>
           <ListRow
             icon="download"
@@ -80,7 +74,7 @@ export function ViewsScreen() {
             onPress={() => navigation.navigate('ImportViews')}
           />
         </ListCard>
-      </Animated.ScrollView>
+      </AutoScrollView>
     </Screen>
   );
 }

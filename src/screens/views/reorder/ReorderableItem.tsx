@@ -10,8 +10,8 @@ import Animated, {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { durations, radius, shadows } from '../../../theme/metrics';
+import { useAutoScroll } from './AutoScrollView';
 import { findNearestIndex } from './positions';
-import { useAutoScroll, type ScrollViewRef } from './useAutoScroll';
 
 export const DragGestureContext = createContext<PanGesture | null>(null);
 
@@ -22,7 +22,6 @@ interface ReorderableItemProps {
   /** The item's top for each index at which it can be dropped. */
   dropTops: readonly number[];
   isDragging: boolean;
-  scrollRef: ScrollViewRef;
   onMeasure: (height: number) => void;
   onDrag: (dropIndex: number) => void;
   /** `dropIndex` is `null` if the system cancelled the gesture. */
@@ -37,17 +36,15 @@ export function ReorderableItem({
   top,
   dropTops,
   isDragging,
-  scrollRef,
   onMeasure,
   onDrag,
   onDrop,
 }: ReorderableItemProps) {
   const position = useSharedValue(top);
-  const pointerY = useSharedValue(0);
   /** The item's top relative to the pointer's scrolled position; `null` outside a drag. */
   const grabOffset = useSharedValue<number | null>(null);
   const dropIndex = useSharedValue<number | null>(null);
-  const scrollOffset = useAutoScroll(scrollRef, pointerY, isDragging);
+  const { pointerY, scrollOffset, setActive } = useAutoScroll();
   const maxTop = dropTops.at(-1) ?? 0;
 
   useEffect(() => {
@@ -55,6 +52,12 @@ export function ReorderableItem({
       position.set(position.get() === null ? top : withTiming(top, TIMING));
     }
   }, [isDragging, position, top]);
+
+  useEffect(() => {
+    if (!isDragging) return;
+    setActive(true);
+    return () => setActive(false);
+  }, [isDragging, setActive]);
 
   const dragGesture = usePanGesture({
     minDistance: 2,

@@ -3,12 +3,9 @@ import { View } from 'react-native';
 import { spacing } from '../../../theme/metrics';
 import { getItemTops, moveItem } from './positions';
 import { ReorderableItem } from './ReorderableItem';
-import type { ScrollViewRef } from './useAutoScroll';
 
 interface ReorderableListProps<Item> {
   items: readonly Item[];
-  /** The enclosing scroll view, which scrolls when a drag nears its edge. */
-  scrollRef: ScrollViewRef;
   renderItem: (item: Item) => ReactNode;
   onMove: (id: string, toIndex: number) => void;
 }
@@ -21,7 +18,6 @@ const GAP = spacing.md;
  */
 export function ReorderableList<Item extends { id: string }>({
   items,
-  scrollRef,
   renderItem,
   onMove,
 }: ReorderableListProps<Item>) {
@@ -50,7 +46,6 @@ export function ReorderableList<Item extends { id: string }>({
             top={heights.has(id) ? (tops[displayedIds.indexOf(id)] ?? 0) : null}
             dropTops={getTops(ids.filter(otherId => otherId !== id))}
             isDragging={drag?.id === id}
-            scrollRef={scrollRef}
             onMeasure={height =>
               setHeights(previous => new Map(previous).set(id, height))
             }

@@ -94,12 +94,11 @@ const captureSlice = createSlice({
       { payload: capture }: PayloadAction<SavedCapture>,
     ) {
       const savedContent = JSON.stringify(capture.draft);
-      setDrafts(state, [
-        getUnsavedDraft(state.draft, capture.draft),
-        ...state.heldDrafts.filter(
-          draft => JSON.stringify(draft) !== savedContent,
-        ),
-      ]);
+      // A held draft stays held, so that a double tap cannot save it.
+      state.draft = getUnsavedDraft(state.draft, capture.draft);
+      state.heldDrafts = state.heldDrafts.filter(
+        draft => JSON.stringify(draft) !== savedContent,
+      );
       state.isSaving = false;
       state.savedCaptures.unshift(capture);
       state.savedCaptures.splice(MAX_SAVED_CAPTURE_COUNT);

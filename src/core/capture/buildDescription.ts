@@ -13,7 +13,7 @@ import type {
   CaptureToken,
   TextRange,
 } from './types';
-import { collapseWhitespace, joinWords, maskRanges } from './words';
+import { toSingleLine, joinWords, maskRanges } from './words';
 
 /** A range of the draft's text that is not plain typed text. */
 type SpecialRange = TextRange & { role: 'literal' | 'span' | 'field' };
@@ -77,5 +77,5 @@ export function buildDescription(
   }
   parts.push(part + escapeTypedText(text.slice(textIndex)));
   const words = parts.reduce(joinWords, '');
-  return collapseWhitespace(link ? `${formatLink(link)} ${words}` : words);
+  return toSingleLine(link ? `${formatLink(link)} ${words}` : words);
 }

@@ -41,6 +41,9 @@ const MAX_YEAR_OFFSET = 8;
 /** What may follow a recognized word: "Friday's" and "today-only" stay text. */
 export const WORD_END = String.raw`(?=[,.!?:;]*(?:\s|$))`;
 
+/** "15 jan" or "jan 15". */
+export const DAY_OF_YEAR = String.raw`(?:${DAY}\s+(?:of\s+)?${MONTH}|${MONTH}\s+${DAY})${WORD_END}`;
+
 function findNameIndex(names: readonly string[], word = ''): number {
   const prefix = word.slice(0, 3).toLowerCase();
   return names.findIndex(name => name.toLowerCase().startsWith(prefix));

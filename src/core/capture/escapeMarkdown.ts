@@ -25,13 +25,18 @@ export function escapeCommentMarkers(text: string): string {
   return text.replace(/%(?=%)|<(?=%|!--)/g, '$&\\');
 }
 
-/** Markdown that displays as `text` between a link's brackets. */
-export function escapeLinkLabel(text: string): string {
+function escapeInlineSyntax(text: string): string {
   return escapeCommentMarkers(
     text
-      .replace(/[\\`*_[\]()#<$^~]|&(?=\w+;)/g, '\\$&')
+      .replace(/[\\`*_[\]#<$^~]|&(?=\w+;)/g, '\\$&')
+      // `::` forms an inline field and `==` a highlight.
       .replace(/([:=])(?=\1)/g, '$1\\'),
   );
+}
+
+/** Markdown that displays as `text` between a link's brackets. */
+export function escapeLinkLabel(text: string): string {
+  return escapeInlineSyntax(text).replace(/[()]/g, '\\$&');
 }
 
 /** Markdown that displays as `text`, with no tag, field, comment or HTML. */
@@ -42,7 +47,7 @@ export function escapePlainText(text: string): string {
       index % 2 === 1
         ? escapeUrl(part)
         : // A backslash cannot escape an emoji, but no field is read in inline code.
-          escapeLinkLabel(part)
+          escapeInlineSyntax(part)
             .replace(BACKTICK_BEFORE_EMOJI_PATTERN, '` ')
             .replace(FIELD_EMOJI_PATTERN, '`$&`'),
     )

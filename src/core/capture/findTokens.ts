@@ -8,7 +8,7 @@ import type { Priority } from '../tasks/types';
 import { readDatePhrase, WORD_END } from './datePhrases';
 import { readRepeatPhrase } from './repeatPhrases';
 import type { CaptureToken, TextRange } from './types';
-import { collapseWhitespace, maskRanges, splitWords, type Word } from './words';
+import { toSingleLine, maskRanges, splitWords, type Word } from './words';
 
 const PRIORITY_PATTERN = new RegExp(
   `^!(highest|high|medium|lowest|low)${WORD_END}`,
@@ -39,7 +39,7 @@ function toFieldToken(field: TaskField): CaptureToken | [] {
     };
   }
   if (name === 'recurrence' && parseRecurrence(value)) {
-    return { ...range, kind: 'repeat', value: collapseWhitespace(value) };
+    return { ...range, kind: 'repeat', value: toSingleLine(value) };
   }
   return [];
 }

@@ -1,10 +1,15 @@
 import { isBlankLine, LIST_MARKER } from '../markdown/linePrefix';
-import { joinNoteLines, spliceLines, splitNoteLines } from '../markdown/lines';
+import {
+  joinNoteLines,
+  spliceLines,
+  splitNoteLines,
+  type NoteLines,
+} from '../markdown/lines';
 import { stripMarkdown } from '../markdown/plainText';
 import { scanBlocks } from '../markdown/scanBlocks';
 import type { HeadingBlock } from '../markdown/types';
 import { escapeCommentMarkers } from './escapeMarkdown';
-import { collapseWhitespace } from './words';
+import { toSingleLine } from './words';
 
 const LIST_ITEM_PATTERN = new RegExp(String.raw`^ {0,3}${LIST_MARKER}(?:\s|$)`);
 const THEMATIC_BREAK_PATTERN = /^ {0,3}([-*_])(?: *\1){2,}\s*$/;
@@ -15,6 +20,8 @@ interface Element {
   kind: 'list' | 'rule' | 'heading' | 'front_matter' | 'other';
   endLineIndex: number;
   heading?: HeadingBlock;
+  /** What would close a fence or comment that runs to the end of the note. */
+  missingDelimiter?: string | null;
 }
 
 function getLineKind(line: string, isAfterList: boolean): Element['kind'] {
@@ -23,7 +30,7 @@ function getLineKind(line: string, isAfterList: boolean): Element['kind'] {
   return isContinuation || LIST_ITEM_PATTERN.test(line) ? 'list' : 'other';
 }
 
-/** The non-blank elements, up to a fence or comment that is never closed. */
+/** Blank lines are left out. */
 function findElements(lines: readonly string[]): Element[] {
   const blocksByLineIndex = new Map(
     scanBlocks(lines).map(block => [block.lineIndex, block]),
@@ -32,7 +39,6 @@ function findElements(lines: readonly string[]): Element[] {
   for (let index = 0; index < lines.length;) {
     const line = lines[index] ?? '';
     const block = blocksByLineIndex.get(index);
-    if (block && 'missingDelimiter' in block && block.missingDelimiter) break;
     index = Math.max(block?.endLineIndex ?? 0, index + 1);
     if (block?.kind === 'heading') {
       elements.push({ kind: 'heading', endLineIndex: index, heading: block });
@@ -45,14 +51,16 @@ function findElements(lines: readonly string[]): Element[] {
         block?.kind === 'comment' && isAfterList && !/^(%%|<!--)/.test(line)
           ? 'list'
           : getLineKind(line, isAfterList);
-      elements.push({ kind, endLineIndex: index });
+      const missingDelimiter =
+        block && 'missingDelimiter' in block ? block.missingDelimiter : null;
+      elements.push({ kind, endLineIndex: index, missingDelimiter });
     }
   }
   return elements;
 }
 
 function splitHeading(heading: string) {
-  const text = collapseWhitespace(heading);
+  const text = toSingleLine(heading);
   const marker = /^#*/.exec(text)?.[0] ?? '';
   return { marker: marker.slice(0, 6), text: text.slice(marker.length).trim() };
 }
@@ -78,6 +86,34 @@ function findSectionAnchor(elements: Element[], headingIndex: number) {
   return anchor;
 }
 
+function findHeadingIndex(elements: Element[], headings: string[]): number {
+  const keys = headings.map(createHeadingKey);
+  return elements.findIndex(
+    ({ heading }) => heading && keys.includes(createHeadingKey(heading.text)),
+  );
+}
+
+/** A blank line separates `newLines` from an `anchor` that is not of `adjacentKinds`. */
+function insertBelow(
+  note: NoteLines,
+  anchor: Element | undefined,
+  newLines: string[],
+  adjacentKinds: Element['kind'][],
+): string {
+  const contentLineCount = note.lines.length - (note.lines.at(-1) ? 0 : 1);
+  const lineIndex = Math.min(anchor?.endLineIndex ?? 0, contentLineCount);
+  const insertedLines = [...newLines];
+  if (anchor && !adjacentKinds.includes(anchor.kind)) insertedLines.unshift('');
+  if (anchor?.missingDelimiter) insertedLines.unshift(anchor.missingDelimiter);
+  // Without a blank line, following text would continue the new task.
+  if (anchor?.kind !== 'list' && /^[^#]/.test(note.lines[lineIndex] ?? '')) {
+    insertedLines.push('');
+  }
+  return joinNoteLines(
+    spliceLines(note, { lineIndex, removedCount: 0, insertedLines }),
+  );
+}
+
 /** Adds `taskLine` under `heading`, or at the end. No existing line changes. */
 export function insertTaskLine(
   content: string,
@@ -87,37 +123,22 @@ export function insertTaskLine(
   const note = splitNoteLines(content);
   const elements = findElements(note.lines);
   const { marker, text } = splitHeading(heading ?? '');
-  const headingLine = `${marker || DEFAULT_HEADING_MARKER} ${escapeCommentMarkers(text)}`;
-  const keys = [heading ?? '', headingLine].map(createHeadingKey);
-  const headingIndex = elements.findIndex(
-    element =>
-      text !== '' &&
-      element.heading &&
-      keys.includes(createHeadingKey(element.heading.text)),
-  );
-  const anchor =
-    headingIndex === -1
-      ? elements.at(-1)
-      : findSectionAnchor(elements, headingIndex);
-  const lineIndex = anchor?.endLineIndex ?? 0;
-  const needsHeading = text !== '' && headingIndex === -1;
-  const isInList = anchor?.kind === 'list' && !needsHeading;
+  const adjacentKinds: Element['kind'][] = ['front_matter', 'heading', 'list'];
+  if (text === '') {
+    return insertBelow(note, elements.at(-1), [taskLine], adjacentKinds);
+  }
 
-  const insertedLines = needsHeading ? [headingLine, taskLine] : [taskLine];
-  const isBelowHeading = anchor?.kind === 'heading' && !needsHeading;
-  if (
-    anchor &&
-    anchor.kind !== 'front_matter' &&
-    !isInList &&
-    !isBelowHeading
-  ) {
-    insertedLines.unshift('');
+  const writtenText = escapeCommentMarkers(text);
+  const headingIndex = findHeadingIndex(elements, [text, writtenText]);
+  if (headingIndex === -1) {
+    const headingLine = `${marker || DEFAULT_HEADING_MARKER} ${writtenText}`;
+    return insertBelow(
+      note,
+      elements.at(-1),
+      [headingLine, taskLine],
+      ['front_matter'],
+    );
   }
-  // Without a blank line, following text would continue the new task.
-  if (!isInList && /^[^#]/.test(note.lines[lineIndex] ?? '')) {
-    insertedLines.push('');
-  }
-  return joinNoteLines(
-    spliceLines(note, { lineIndex, removedCount: 0, insertedLines }),
-  );
+  const anchor = findSectionAnchor(elements, headingIndex);
+  return insertBelow(note, anchor, [taskLine], adjacentKinds);
 }

@@ -32,20 +32,41 @@ export function formatMomentPattern(pattern: string, date: Date): string {
     .join('');
 }
 
-/** Regular expressions for the tokens that determine a date. */
-const DATE_TOKEN_SOURCES: Record<string, string> = {
-  YYYY: '\\d{4}',
-  YY: '\\d\\d',
-  Y: '\\d{4}',
-  MMMM: '[a-z]{3,9}',
-  MMM: '[a-z]{3}',
-  MM: '\\d\\d',
-  Mo: '\\d\\d?[a-z]{2}',
-  M: '\\d\\d?',
-  DD: '\\d\\d',
-  Do: '\\d\\d?[a-z]{2}',
-  D: '\\d\\d?',
-};
+/** For a token's name, the text that it formats. The first matching row counts. */
+const TOKEN_TEXT_PATTERNS: [RegExp, RegExp][] = [
+  [/^(Y|YYYY|gggg|GGGG)$/, /^\d{4}/],
+  [/^MMMM$/, new RegExp(`^(${MONTH_NAMES.join('|')})`, 'i')],
+  [/^dddd$/, /^[a-z]{3,6}day/],
+  [/^(MMM|ddd)$/, /^[a-z]{3}/],
+  [/^(dd|a|A)$/, /^[a-z]{2}/],
+  [/o$/, /^\d+[a-z]{2}/],
+  [/^DDD/, /^\d{1,3}/],
+  [/^[deEQ]$/, /^\d/],
+];
+const DEFAULT_TEXT_PATTERN = /^\d\d?/;
+const DATE_TOKEN_PATTERN = /^(Y+|M+o?|DD?|Do)$/;
+
+/** The text of the year, month and day tokens, keyed by `Y`, `M` and `D`. */
+function readDateTexts(pattern: string, text: string): Record<string, string> {
+  const textsByUnit: Record<string, string> = {};
+  let index = 0;
+  for (const part of splitPattern(pattern)) {
+    if ('literal' in part) {
+      index += part.literal.length;
+      continue;
+    }
+    const { token } = part;
+    const textPattern =
+      TOKEN_TEXT_PATTERNS.find(([name]) => name.test(token))?.[1] ??
+      DEFAULT_TEXT_PATTERN;
+    const tokenText = textPattern.exec(text.slice(index))?.[0];
+    if (tokenText === undefined) return {};
+    if (DATE_TOKEN_PATTERN.test(token))
+      textsByUnit[token.charAt(0)] = tokenText;
+    index += tokenText.length;
+  }
+  return textsByUnit;
+}
 
 function parseMonthIndex(text: string): number {
   return /^\d/.test(text)
@@ -69,17 +90,7 @@ export function parseMomentPattern(
   text: string,
 ): IsoDate | null {
   const lowerText = text.toLowerCase();
-  const units: string[] = [];
-  const sources = splitPattern(pattern).map(part => {
-    if ('literal' in part) return `[^]{${part.literal.length}}`;
-    if (!(part.token in DATE_TOKEN_SOURCES)) return '\\w{1,9}?';
-    units.push(part.token.charAt(0));
-    return `(${DATE_TOKEN_SOURCES[part.token]})`;
-  });
-  const values = new RegExp(`^${sources.join('')}$`).exec(lowerText)?.slice(1);
-  const [year, month, day] = ['Y', 'M', 'D'].map(
-    unit => values?.[units.indexOf(unit)],
-  );
+  const { Y: year, M: month, D: day } = readDateTexts(pattern, lowerText);
   if (!year || !month || !day) return null;
 
   const date = new Date(

@@ -4,7 +4,7 @@ import {
   findRecurrenceText,
   parseRecurrence,
 } from '../recurrence/parseRecurrence';
-import { readDatePhrase, WORD_END } from './datePhrases';
+import { DAY_OF_YEAR, readDatePhrase, WORD_END } from './datePhrases';
 
 export interface RepeatPhrase {
   /** In the Tasks plugin's wording. */
@@ -14,6 +14,7 @@ export interface RepeatPhrase {
 
 const MAX_PHRASE_LENGTH = 120;
 const WORD_END_PATTERN = new RegExp(`^${WORD_END}`);
+const YEARLY_PATTERN = new RegExp(String.raw`^every\s+${DAY_OF_YEAR}`, 'i');
 const SEPARATOR_PATTERN = /(\s+(?:starting|from))?\s+/gi;
 
 /** Reads the rule that starts at `startIndex` of `text`, if one does. */
@@ -23,6 +24,10 @@ export function readRepeatPhrase(
   today: IsoDate,
 ): RepeatPhrase | null {
   const phrase = text.slice(startIndex, startIndex + MAX_PHRASE_LENGTH);
+  // In "every 15 jan", the words after "every" are then read as the date.
+  if (YEARLY_PATTERN.test(phrase)) {
+    return { rule: 'every year', length: 'every'.length };
+  }
   const ruleText = findRecurrenceText(phrase);
   if (ruleText !== null) {
     return WORD_END_PATTERN.test(phrase.slice(ruleText.length))

@@ -1,6 +1,6 @@
 import { EMPTY_DRAFT } from './draft';
 import type { CaptureDraft, CaptureLink, SharedItem } from './types';
-import { collapseWhitespace, splitWords } from './words';
+import { toSingleLine, splitWords } from './words';
 
 const WEB_URL_PATTERN = /^https?:\/\/\S+$/i;
 /** Any scheme except those that run code when the link is opened. */
@@ -9,7 +9,7 @@ const LINKABLE_URL_PATTERN =
 
 /** A draft whose words are all literal. */
 export function createTextDraft(sharedText: string): CaptureDraft {
-  const text = collapseWhitespace(sharedText);
+  const text = toSingleLine(sharedText);
   if (text === '') return EMPTY_DRAFT;
   return {
     text: `${text} `,
@@ -24,7 +24,7 @@ function createLinkDraft(link: CaptureLink): CaptureDraft {
 
 /** For display: without the web scheme, `www.` and a final slash. */
 export function shortenUrl(url: string): string {
-  return collapseWhitespace(url).replace(/^https?:\/\/(www\.)?|\/$/gi, '');
+  return toSingleLine(url).replace(/^https?:\/\/(www\.)?|\/$/gi, '');
 }
 
 function createPageDraft(url: string, title: string): CaptureDraft {
@@ -45,22 +45,16 @@ function createMailDraft(messageId: string, subject: string): CaptureDraft {
   return createLinkDraft({
     kind: 'mail',
     url: `message://%3C${encodedId}%3E`,
-    title: subject || collapseWhitespace(bareId),
+    title: subject || toSingleLine(bareId),
   });
 }
 
 export function createSharedDraft(item: SharedItem): CaptureDraft {
   switch (item.kind) {
     case 'page':
-      return createPageDraft(
-        item.url.trim(),
-        collapseWhitespace(item.title ?? ''),
-      );
+      return createPageDraft(item.url.trim(), toSingleLine(item.title ?? ''));
     case 'mail':
-      return createMailDraft(
-        item.messageId.trim(),
-        collapseWhitespace(item.subject),
-      );
+      return createMailDraft(item.messageId.trim(), toSingleLine(item.subject));
     case 'text':
       // Some browsers share a page as its address alone.
       return WEB_URL_PATTERN.test(item.text.trim())

@@ -12,8 +12,9 @@ export function splitWords(text: string): Word[] {
   }));
 }
 
-export function collapseWhitespace(text: string): string {
-  return text.replace(/[\s\u0085]+/g, ' ').trim();
+/** Also replaces control characters and unpaired surrogates, which corrupt a note. */
+export function toSingleLine(text: string): string {
+  return text.replace(/[\s\p{Cc}\p{Cs}]+/gu, ' ').trim();
 }
 
 export function isOverlapping(first: TextRange, second: TextRange): boolean {
@@ -47,7 +48,7 @@ export function removeRanges(
     result = joinWords(result, text.slice(keptIndex, startIndex));
     keptIndex = endIndex;
   }
-  return collapseWhitespace(joinWords(result, text.slice(keptIndex)));
+  return toSingleLine(joinWords(result, text.slice(keptIndex)));
 }
 
 /** Joins with one space, or none before punctuation that ends a clause. */

@@ -36,13 +36,13 @@ export const capture = {
   },
   problems: {
     too_long:
-      'This is too long for one task. Shorten it to {{maxLength}} characters or fewer.',
+      'This is too long for one task. Shorten it to {{maxLength, number}} characters or fewer.',
     invalid_destination:
       'The note that tasks are saved to has an invalid name. Change it in Checkline’s settings, under Capture to.',
   },
   notices: {
     heldDraft: 'Your earlier draft is kept: “{{text}}”',
-    switchDraft: 'Open',
+    switchDraft: 'Open draft',
     createDirectory: 'Create folder',
     outOfScope:
       'Checkline doesn’t look in “{{directory}}”, so tasks saved there won’t show in your views.',
@@ -88,7 +88,7 @@ export const capture = {
       missing_name: 'Enter a name for the note.',
       outside_vault: 'Enter a path inside your vault.',
       hidden_path: 'A name can’t start with a full stop.',
-      invalid_character: 'A name can’t contain : * ? " < > or |.',
+      invalid_character: 'A name can’t contain any of : * ? " < > |',
       name_too_long: 'This name is too long for a file.',
     },
   },

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
+import { truncateTitle } from '../../components/task/truncateTitle';
 import { EMPTY_DRAFT } from '../../core/capture/draft';
 import { formatCaptureProblem } from '../../i18n/captureLabels';
 import { updateDrafts } from '../../store/captureDraftThunks';
@@ -32,27 +33,29 @@ export function LinkNoticeBanner() {
   );
 }
 
-/** Why the draft cannot be saved, or why saving it failed. */
 export function ProblemBanner() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const error = useAppSelector(selectCaptureError);
   const problem = useAppSelector(state => selectCapturePreview(state).problem);
+  const message = formatCaptureProblem(problem);
+  if (message === null) return null;
+  const clearAction = {
+    label: t('capture.notices.clear'),
+    onPress: () => dispatch(updateDrafts(draftChanged(EMPTY_DRAFT))),
+  };
+  return (
+    <Banner
+      tone="error"
+      message={message}
+      action={problem === 'too_long' ? clearAction : undefined}
+    />
+  );
+}
 
-  const problemMessage = formatCaptureProblem(problem);
-  if (problemMessage) {
-    const clearAction = {
-      label: t('capture.notices.clear'),
-      onPress: () => dispatch(updateDrafts(draftChanged(EMPTY_DRAFT))),
-    };
-    return (
-      <Banner
-        tone="error"
-        message={problemMessage}
-        action={problem === 'too_long' ? clearAction : undefined}
-      />
-    );
-  }
+export function SaveErrorBanner() {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const error = useAppSelector(selectCaptureError);
   if (!error) return null;
   const missingDirectory =
     error.code === 'directory_not_found' ? error.path : undefined;
@@ -96,7 +99,7 @@ export function HeldDraftBanner() {
   const dispatch = useAppDispatch();
   const draft = useAppSelector(selectHeldDraft);
   if (!draft) return null;
-  const text = draft.link?.title ?? draft.text.trim();
+  const text = truncateTitle(draft.link?.title ?? draft.text.trim());
   return (
     <Banner
       tone="primary"

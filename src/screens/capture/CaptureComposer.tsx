@@ -119,8 +119,7 @@ export function CaptureComposer() {
 
 const useStyles = createStyleHook(colors => ({
   card: {
-    paddingTop: 0,
-    paddingBottom: spacing.sm,
+    paddingVertical: spacing.sm,
     paddingHorizontal: spacing.lg - BORDER_WIDTH,
     borderWidth: BORDER_WIDTH,
     borderColor: colors.surface,

@@ -17,6 +17,7 @@ import {
   HeldDraftBanner,
   LinkNoticeBanner,
   ProblemBanner,
+  SaveErrorBanner,
   ScopeBanner,
 } from './CaptureBanners';
 import { PreviewCard } from './PreviewCard';
@@ -29,7 +30,12 @@ export function CaptureScreen() {
   return (
     <Screen
       header={<TitleHeader title={t('capture.title')} />}
-      overlay={<SavedSnackbar />}
+      overlay={
+        <>
+          <SaveErrorBanner />
+          <SavedSnackbar />
+        </>
+      }
     >
       <LinkNoticeBanner />
       <CaptureComposer />

@@ -68,13 +68,13 @@ export function HighlightedInput({
 const useStyles = createStyleHook(colors => ({
   text: {
     paddingHorizontal: 0,
-    paddingTop: spacing.md,
+    paddingTop: spacing.xs,
     paddingBottom: spacing.sm,
     fontFamily: fonts.regular,
     fontSize: 19,
     lineHeight: 28,
   },
-  backdrop: { minHeight: 76, color: colors.surface },
+  backdrop: { minHeight: 56, color: colors.surface },
   input: {
     color: colors.onSurface,
     outlineWidth: 0,

@@ -46,7 +46,7 @@ const useStyles = createStyleHook(colors => ({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    marginTop: 14,
+    marginVertical: 6,
     paddingLeft: spacing.md,
     borderRadius: radius.control,
     backgroundColor: colors.background,

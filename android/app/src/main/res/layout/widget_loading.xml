@@ -1,0 +1,10 @@
+<TextView xmlns:android="http://schemas.android.com/apk/res/android"
+    android:id="@android:id/background"
+    android:layout_width="match_parent"
+    android:layout_height="match_parent"
+    android:background="@drawable/widget_background"
+    android:gravity="center"
+    android:padding="16dp"
+    android:text="@string/widget_loading"
+    android:textColor="@color/on_surface_variant"
+    android:textSize="14sp" />

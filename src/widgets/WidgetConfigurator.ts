@@ -12,10 +12,7 @@ export interface WidgetConfiguration {
 /** Configures one Android widget. Apple's systems draw their own form. */
 export interface WidgetConfigurator {
   loadConfiguration(): Promise<WidgetConfiguration>;
-  loadPreview(
-    viewId: string | null,
-    height: number,
-  ): Promise<WidgetModel | null>;
+  loadPreview(viewId: string, height: number): Promise<WidgetModel | null>;
   /** Draws the widget and closes the screen, then opens `url` if given. */
   saveConfiguration(viewIds: string[], url?: string): Promise<void>;
   /** Closes the screen. The launcher removes a widget that is being added. */

@@ -1,0 +1,112 @@
+import type { ReactElement } from 'react';
+import { buildWidgetTree } from 'react-native-android-widget/src/api/build-widget-tree';
+import { createWidgetController } from '../src/platform/android/createWidgetController';
+import type { WidgetInstance } from '../src/platform/android/widgetRequest';
+import { createTemplateView } from '../src/i18n/viewLabels';
+import type { VaultAccess } from '../src/vault/VaultFs';
+import { writeWidgetEntitlement } from '../src/widgets/widgetEntitlement';
+import { TRIAL_ENTITLEMENT } from './createTestServices';
+import { createTestVault } from './createTestVault';
+
+interface WidgetNode {
+  props: {
+    text?: string;
+    accessibilityLabel?: string;
+    clickAction?: string;
+    clickActionData?: Record<string, unknown>;
+  };
+  children?: WidgetNode[];
+}
+
+export const MEDIUM_WIDGET = { widgetId: 1, width: 364, height: 170 };
+
+function flattenTree(node: WidgetNode): WidgetNode[] {
+  return [node, ...(node.children ?? []).flatMap(flattenTree)];
+}
+
+/** A launcher that holds the trees which the library would send to Java. */
+export async function createAndroidLauncher(
+  files: Record<string, string>,
+  {
+    widgets = [MEDIUM_WIDGET] as WidgetInstance[],
+    entitlement = TRIAL_ENTITLEMENT,
+  } = {},
+) {
+  const views = [
+    { ...createTemplateView('today'), id: 'today' },
+    { ...createTemplateView('thisWeek'), id: 'week' },
+  ];
+  const { vault, vaultFs, appGroupStore, clock, getConfig } = createTestVault(
+    files,
+    { views },
+  );
+  const environment = {
+    appGroupStore,
+    clock,
+    getVaultAccess: jest.fn(async (): Promise<VaultAccess> => ({
+      status: 'ready',
+      vault,
+    })),
+  };
+  const treesById = new Map<number, { light: WidgetNode; dark: WidgetNode }>();
+  const host = {
+    listWidgets: async () => widgets,
+    drawWidget: jest.fn(async (widgetId: number, representation: object) => {
+      const { light, dark } = representation as Record<
+        'light' | 'dark',
+        ReactElement
+      >;
+      treesById.set(widgetId, {
+        light: buildWidgetTree(light) as WidgetNode,
+        dark: buildWidgetTree(dark) as WidgetNode,
+      });
+    }),
+    scheduleUpdate: jest.fn(),
+    showMessage: jest.fn(),
+  };
+  const controller = createWidgetController(environment, host);
+  const [widgetInfo] = widgets;
+
+  function getNodes(widgetId = widgetInfo.widgetId) {
+    return flattenTree(treesById.get(widgetId)!.light);
+  }
+  function getTexts(widgetId?: number) {
+    return getNodes(widgetId).flatMap(node => node.props.text ?? []);
+  }
+  function getTapArea(labelPrefix: string) {
+    const node = getNodes().find(
+      ({ props }) =>
+        props.clickAction && props.accessibilityLabel?.startsWith(labelPrefix),
+    );
+    if (!node) throw new Error(`No tap area has labelPrefix "${labelPrefix}"`);
+    return node.props;
+  }
+  function tapArea(labelPrefix: string) {
+    const { clickActionData } = getTapArea(labelPrefix);
+    return controller.handleTask({
+      widgetAction: 'WIDGET_CLICK',
+      widgetInfo,
+      clickActionData,
+    });
+  }
+  function updateWidgets() {
+    return controller.handleTask({ widgetAction: 'WIDGET_UPDATE', widgetInfo });
+  }
+
+  // The app caches the settings during setup.
+  await getConfig();
+  await writeWidgetEntitlement(appGroupStore, entitlement);
+  await controller.handleTask({ widgetAction: 'WIDGET_ADDED', widgetInfo });
+  return {
+    ...environment,
+    environment,
+    vaultFs,
+    host,
+    controller,
+    treesById,
+    getTexts,
+    getTapArea,
+    tapArea,
+    updateWidgets,
+  };
+}

@@ -28,6 +28,14 @@ test('an edited task is a visible change, found by reading its note', async () =
   expect(readFile).not.toHaveBeenCalledWith('Other.md');
 });
 
+test('an edited note needs only its own shard', async () => {
+  const widgets = await createTestWidgets({ note });
+  const readEntry = jest.spyOn(widgets.appGroupStore, 'readEntry');
+  await reportEdit(widgets, NOTE_PATH, note.replace('rent', 'tax'));
+  const keys = readEntry.mock.calls.flat().filter(key => /shard/.test(key));
+  expect(new Set(keys).size).toBe(1);
+});
+
 test('prose that only moves a task is no visible change', async () => {
   const widgets = await createTestWidgets({ note });
   expect(await reportEdit(widgets, NOTE_PATH, `Prose\n\n${note}`)).toBe(false);

@@ -72,9 +72,11 @@ export async function refreshIndex(
     filesByShard[getShardIndex(file.path)]?.push(file);
   }
 
+  const shardIndexes = selectShardIndexes(listing, paths);
   const versionsByShard = new Map<number, number>();
   let scannedCount = 0;
-  for (const [shardIndex, files] of filesByShard.entries()) {
+  for (const shardIndex of shardIndexes) {
+    const files = filesByShard[shardIndex] ?? [];
     if (shouldStop()) break;
     const version = await updateShard(scan, shardIndex, async header =>
       header || paths === null
@@ -94,7 +96,7 @@ export async function refreshIndex(
     }
   }
 
-  const isComplete = versionsByShard.size === SHARD_COUNT;
+  const isComplete = versionsByShard.size === shardIndexes.size;
   const hasChanged = await updateManifest(environment, {
     signature: getIndexSignature(config),
     versionsByShard,
@@ -104,6 +106,17 @@ export async function refreshIndex(
         : undefined,
   });
   return { isComplete, hasChanged };
+}
+
+/** A directory or a deleted note, whose stored spelling is unknown, needs every shard. */
+function selectShardIndexes(
+  listing: ScopeListing,
+  paths: string[] | null,
+): Set<number> {
+  const listedPaths = new Set(paths && listing.notes.map(note => note.path));
+  return paths?.length && paths.every(path => listedPaths.has(path))
+    ? new Set(paths.map(getShardIndex))
+    : new Set(Array(SHARD_COUNT).keys());
 }
 
 async function planShard(

@@ -2,6 +2,7 @@ import {
   getCapturePreviewModel,
   saveCapture,
 } from '../../src/engine/captureMethods';
+import { getPriorityTone } from '../../src/i18n/taskLabels';
 import { SETTINGS_PATH } from '../../src/vault/settings/settingsSchema';
 import { drainQueue } from '../../src/widgets/queue/drainQueue';
 import { refreshChangedPaths } from '../../src/widgets/refreshChangedPaths';
@@ -24,7 +25,7 @@ test('the preview of a shared page has the line, chips and destination', async (
     chips: [
       { kind: 'date' },
       { kind: 'tag' },
-      { kind: 'priority', tone: 'warning' },
+      { kind: 'priority', tone: getPriorityTone('high') },
     ],
     destinationPath: DAILY_PATH,
     canSave: true,

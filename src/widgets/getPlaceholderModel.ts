@@ -16,13 +16,13 @@ const SAMPLE_CONTEXT: TaskContext = {
 };
 
 const SAMPLE_TASKS = [
-  { key: 'payRent', symbol: ' ', priority: '🔺', dayOffset: -1 },
-  { key: 'renewRegistration', symbol: ' ', priority: '⏫', dayOffset: 0 },
+  { key: 'payRent', symbol: ' ', priority: '⏫', dayOffset: -1 },
+  { key: 'renewRegistration', symbol: ' ', priority: '🔼', dayOffset: 0 },
   { key: 'waterPlants', symbol: ' ', priority: '', dayOffset: 0 },
   { key: 'draftReport', symbol: '/', priority: '🔽', dayOffset: 0 },
   { key: 'bookDentist', symbol: ' ', priority: '', dayOffset: 1 },
   { key: 'returnBooks', symbol: ' ', priority: '', dayOffset: 1 },
-  { key: 'sendInvoice', symbol: ' ', priority: '⏫', dayOffset: 3 },
+  { key: 'sendInvoice', symbol: ' ', priority: '🔼', dayOffset: 3 },
   { key: 'orderSeeds', symbol: ' ', priority: '', dayOffset: 3 },
 ] as const;
 

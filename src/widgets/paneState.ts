@@ -25,7 +25,7 @@ const paneStateSchema = z.object({
 });
 export type PaneState = z.infer<typeof paneStateSchema>;
 
-export const INITIAL_PANE_STATE: PaneState = { viewId: null, panel: null };
+const INITIAL_PANE_STATE: PaneState = { viewId: null, panel: null };
 
 /** Includes the configured view, so that reconfiguring a widget resets its state. */
 export function getPaneKey(request: WidgetRequest, paneIndex: number): string {

@@ -4,7 +4,7 @@ import type { PaneState } from '../paneState';
 import type { PendingAction } from '../queue/PendingAction';
 import type { ViewContent } from '../snapshots/ViewContent';
 
-export type VaultStatus = 'ready' | 'unreachable' | 'delegated';
+type VaultStatus = 'ready' | 'unreachable' | 'delegated';
 
 /** All that a pane's model depends on besides its layout and the time. */
 export interface PaneSource {

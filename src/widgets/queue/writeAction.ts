@@ -17,7 +17,7 @@ import type {
   UndoAction,
 } from './PendingAction';
 
-export interface WriteContext extends VaultEnvironment {
+interface WriteContext extends VaultEnvironment {
   config: VaultConfig;
   /** Runs before each write attempt; a rejection prevents the write. */
   storeJournal(path: string, journal: Journal): Promise<void>;

@@ -23,7 +23,7 @@ const entrySchema = z.object({
   ),
 });
 
-export interface Dependencies {
+interface Dependencies {
   index: DependencyIndex;
   /** A change can block or unblock a task in any shard. */
   hash: string;

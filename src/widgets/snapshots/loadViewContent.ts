@@ -23,7 +23,7 @@ import { findDay, type ViewContent } from './ViewContent';
 
 const DAY_COUNT = 3;
 
-export interface ContentRequest {
+interface ContentRequest {
   store: AppGroupStore;
   config: VaultConfig;
   today: IsoDate;

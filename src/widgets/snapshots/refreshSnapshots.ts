@@ -7,12 +7,12 @@ import { createEmptySnapshot, type Snapshot } from './Snapshot';
 import { getRetention } from './retention';
 import { SnapshotUpdater } from './SnapshotUpdater';
 
-export interface ViewDay {
+interface ViewDay {
   compiledView: CompiledView;
   snapshot: Snapshot;
 }
 
-export interface SnapshotSource {
+interface SnapshotSource {
   store: AppGroupStore;
   manifest: IndexManifest;
   dependencies: DependencyIndex;

@@ -64,7 +64,8 @@ export async function createAndroidLauncher(
     scheduleUpdate: jest.fn(),
     showMessage: jest.fn(),
   };
-  const controller = createWidgetController(environment, host);
+  const billing = { currentEntitlement: jest.fn(async () => entitlement) };
+  const controller = createWidgetController(environment, host, billing);
   const [widgetInfo] = widgets;
 
   function getNodes(widgetId = widgetInfo.widgetId) {
@@ -102,6 +103,7 @@ export async function createAndroidLauncher(
     environment,
     vaultFs,
     host,
+    billing,
     controller,
     treesById,
     getTexts,

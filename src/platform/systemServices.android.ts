@@ -12,6 +12,7 @@ import { createWidgetController } from './android/createWidgetController';
 import { incomingLinks } from './android/incomingLinks';
 import { vaultPicker } from './android/vaultPicker';
 import { widgetHost } from './android/widgetHost';
+import { storeBilling } from './billing/storeBilling';
 
 const environment: WidgetEnvironment = {
   appGroupStore,
@@ -21,6 +22,7 @@ const environment: WidgetEnvironment = {
 const { reloadWidgets, handleTask, externalChanges } = createWidgetController(
   environment,
   widgetHost,
+  storeBilling,
 );
 
 export function createSystemServices(): SystemServices {

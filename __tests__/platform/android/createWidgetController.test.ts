@@ -1,8 +1,12 @@
+import { BillingError } from '../../../src/billing/Billing';
 import { NO_ENTITLEMENT } from '../../../src/billing/entitlement';
 import { formatErrorMessage } from '../../../src/i18n/errorMessages';
 import { VaultError } from '../../../src/vault/VaultError';
 import { writeWidgetEntitlement } from '../../../src/widgets/widgetEntitlement';
-import { createAndroidLauncher, MEDIUM_WIDGET } from '../../../test/createAndroidLauncher';
+import {
+  createAndroidLauncher,
+  MEDIUM_WIDGET,
+} from '../../../test/createAndroidLauncher';
 import { TRIAL_ENTITLEMENT } from '../../../test/createTestServices';
 
 const PATH = 'Home.md';
@@ -15,7 +19,9 @@ describe('acceptance checks', () => {
 
     await launcher.tapArea('Complete Pay rent');
 
-    expect(launcher.vaultFs.getContent(PATH)).toBe('- [x] Pay rent 📅 2026-05-01 ✅ 2027-01-12\n');
+    expect(launcher.vaultFs.getContent(PATH)).toBe(
+      '- [x] Pay rent 📅 2026-05-01 ✅ 2027-01-12\n',
+    );
   });
 
   test('3: Undo within 60 seconds restores the line', async () => {
@@ -37,7 +43,9 @@ describe('acceptance checks', () => {
 
     expect(launcher.vaultFs.getContent(PATH)?.split('\n')).toEqual([
       '- [ ] Water plants [due:: 2026-05-08] 🔁 every week',
-      expect.stringMatching(/^- \[x\] Water plants .*\[completion:: 2027-01-12\]/),
+      expect.stringMatching(
+        /^- \[x\] Water plants .*\[completion:: 2027-01-12\]/,
+      ),
       '',
     ]);
   });
@@ -55,8 +63,14 @@ describe('acceptance checks', () => {
   });
 
   test('10: the subscribe message gives way to tasks when the trial starts', async () => {
-    const launcher = await createAndroidLauncher({ [PATH]: RENT }, { entitlement: NO_ENTITLEMENT });
-    expect(launcher.getTexts()).toEqual(['Subscribe to use widgets', 'Open Checkline']);
+    const launcher = await createAndroidLauncher(
+      { [PATH]: RENT },
+      { entitlement: NO_ENTITLEMENT },
+    );
+    expect(launcher.getTexts()).toEqual([
+      'Subscribe to use widgets',
+      'Open Checkline',
+    ]);
 
     await writeWidgetEntitlement(launcher.appGroupStore, TRIAL_ENTITLEMENT);
     await launcher.controller.reloadWidgets();
@@ -69,7 +83,9 @@ describe('scheduled updates', () => {
   test('an update is scheduled for the end of Undo, and removes it', async () => {
     const launcher = await createAndroidLauncher({ [PATH]: RENT });
     await launcher.tapArea('Complete Pay rent');
-    expect(launcher.host.scheduleUpdate).toHaveBeenLastCalledWith(launcher.clock.getTime() + 60_000);
+    expect(launcher.host.scheduleUpdate).toHaveBeenLastCalledWith(
+      launcher.clock.getTime() + 60_000,
+    );
 
     launcher.clock.advanceTime(60_000);
     await launcher.updateWidgets();
@@ -97,8 +113,31 @@ describe('scheduled updates', () => {
     expect(launcher.host.scheduleUpdate).toHaveBeenLastCalledWith(midnight);
   });
 
+  test('an update finds a lapse while the app is closed', async () => {
+    const launcher = await createAndroidLauncher({ [PATH]: RENT });
+    launcher.billing.currentEntitlement.mockResolvedValue(NO_ENTITLEMENT);
+
+    await launcher.updateWidgets();
+
+    expect(launcher.getTexts()).toContain('Subscribe to use widgets');
+  });
+
+  test('an unreachable store leaves the cached entitlement', async () => {
+    const launcher = await createAndroidLauncher({ [PATH]: RENT });
+    launcher.billing.currentEntitlement.mockRejectedValue(
+      new BillingError('unreachable'),
+    );
+
+    await launcher.updateWidgets();
+
+    expect(launcher.getTexts()).toContain('Pay rent');
+  });
+
   test('simultaneous tasks draw each widget once', async () => {
-    const launcher = await createAndroidLauncher({ [PATH]: RENT }, { widgets: TWO_WIDGETS });
+    const launcher = await createAndroidLauncher(
+      { [PATH]: RENT },
+      { widgets: TWO_WIDGETS },
+    );
     launcher.host.drawWidget.mockClear();
 
     await Promise.all([launcher.updateWidgets(), launcher.updateWidgets()]);
@@ -108,7 +147,9 @@ describe('scheduled updates', () => {
 
   test('a failed update does not block the next one', async () => {
     const launcher = await createAndroidLauncher({ [PATH]: RENT });
-    launcher.host.drawWidget.mockRejectedValueOnce(new Error('drawWidget failed'));
+    launcher.host.drawWidget.mockRejectedValueOnce(
+      new Error('drawWidget failed'),
+    );
     await expect(launcher.updateWidgets()).rejects.toThrow('drawWidget failed');
 
     await expect(launcher.updateWidgets()).resolves.toBeUndefined();
@@ -117,7 +158,10 @@ describe('scheduled updates', () => {
 
 describe('taps', () => {
   test('a completion updates the other widgets', async () => {
-    const launcher = await createAndroidLauncher({ [PATH]: RENT }, { widgets: TWO_WIDGETS });
+    const launcher = await createAndroidLauncher(
+      { [PATH]: RENT },
+      { widgets: TWO_WIDGETS },
+    );
 
     await launcher.tapArea('Complete Pay rent');
 
@@ -125,11 +169,17 @@ describe('taps', () => {
   });
 
   test('the title steps only its own widget to the next view', async () => {
-    const launcher = await createAndroidLauncher({ [PATH]: RENT }, { widgets: TWO_WIDGETS });
+    const launcher = await createAndroidLauncher(
+      { [PATH]: RENT },
+      { widgets: TWO_WIDGETS },
+    );
 
     await launcher.tapArea('Today. Show the next view');
 
-    expect([launcher.getTexts(1)[0], launcher.getTexts(2)[0]]).toEqual(['This week', 'Today']);
+    expect([launcher.getTexts(1)[0], launcher.getTexts(2)[0]]).toEqual([
+      'This week',
+      'Today',
+    ]);
   });
 
   test('a completion notifies the running app', async () => {
@@ -150,7 +200,9 @@ describe('taps', () => {
 
     await launcher.tapArea('Complete Pay rent');
 
-    expect(launcher.host.showMessage).toHaveBeenCalledWith(formatErrorMessage(error));
+    expect(launcher.host.showMessage).toHaveBeenCalledWith(
+      formatErrorMessage(error),
+    );
   });
 
   test('"+" opens Capture without a headless task', async () => {
@@ -170,9 +222,19 @@ describe('sizes', () => {
     { width: 700, height: 170, expectedTitles: ['Today'] },
     { width: 700, height: 382, expectedTitles: ['Today', 'This week'] },
     { width: 364, height: 600, expectedTitles: ['Today', 'This week'] },
-  ])('$width × $height dp shows $expectedTitles', async ({ expectedTitles, ...size }) => {
-    const launcher = await createAndroidLauncher({ [PATH]: RENT }, { widgets: [{ widgetId: 1, ...size }] });
+  ])(
+    '$width × $height dp shows $expectedTitles',
+    async ({ expectedTitles, ...size }) => {
+      const launcher = await createAndroidLauncher(
+        { [PATH]: RENT },
+        { widgets: [{ widgetId: 1, ...size }] },
+      );
 
-    expect(launcher.getTexts().filter(text => ['Today', 'This week'].includes(text))).toEqual(expectedTitles);
-  });
+      expect(
+        launcher
+          .getTexts()
+          .filter(text => ['Today', 'This week'].includes(text)),
+      ).toEqual(expectedTitles);
+    },
+  );
 });

@@ -4,23 +4,37 @@ import { incomingLinks } from '../../../src/platform/android/incomingLinks';
 const PAGE_URL = 'https://example.com/a?b=c&d=e#f';
 
 async function receiveShare(params: Record<string, string>) {
-  jest.mocked(Linking.getInitialURL).mockResolvedValue(`checkline://capture?${new URLSearchParams(params)}`);
-  return Object.fromEntries(new URL((await incomingLinks.getInitialURL())!).searchParams);
+  jest
+    .mocked(Linking.getInitialURL)
+    .mockResolvedValue(`checkline://capture?${new URLSearchParams(params)}`);
+  return Object.fromEntries(
+    new URL((await incomingLinks.getInitialURL())!).searchParams,
+  );
 }
 
 test('an address with a title is a page', async () => {
-  expect(await receiveShare({ text: PAGE_URL, title: 'C++ & more' })).toEqual({ url: PAGE_URL, title: 'C++ & more' });
+  expect(await receiveShare({ text: PAGE_URL, title: 'C++ & more' })).toEqual({
+    url: PAGE_URL,
+    title: 'C++ & more',
+  });
 });
 
 test('a title that the text repeats appears once', async () => {
-  expect(await receiveShare({ text: `Soup recipe\n${PAGE_URL}`, title: 'Soup recipe' })).toEqual({
+  expect(
+    await receiveShare({
+      text: `Soup recipe\n${PAGE_URL}`,
+      title: 'Soup recipe',
+    }),
+  ).toEqual({
     url: PAGE_URL,
     title: 'Soup recipe',
   });
 });
 
 test('other words before the address are kept', async () => {
-  expect(await receiveShare({ text: `Try this ${PAGE_URL}`, title: 'Soup' })).toEqual({
+  expect(
+    await receiveShare({ text: `Try this ${PAGE_URL}`, title: 'Soup' }),
+  ).toEqual({
     url: PAGE_URL,
     title: 'Soup',
     text: 'Try this',
@@ -44,5 +58,7 @@ test('a link that arrives while the app runs is converted too', () => {
 
   emitUrl({ url: 'checkline://capture?text=https%3A%2F%2Fa.example&title=A' });
 
-  expect(listener).toHaveBeenCalledWith('checkline://capture?url=https%3A%2F%2Fa.example&title=A');
+  expect(listener).toHaveBeenCalledWith(
+    'checkline://capture?url=https%3A%2F%2Fa.example&title=A',
+  );
 });

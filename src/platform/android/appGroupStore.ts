@@ -7,7 +7,10 @@ export const appGroupStore: AppGroupStore = {
   writeEntry: (key, content) =>
     withVaultError(key, NativeStore.writeEntry(key, content)),
   replaceEntry: (key, expectedContent, newContent) =>
-    withVaultError(key, NativeStore.replaceEntry(key, expectedContent, newContent)),
+    withVaultError(
+      key,
+      NativeStore.replaceEntry(key, expectedContent, newContent),
+    ),
   deleteEntry: key => withVaultError(key, NativeStore.deleteEntry(key)),
   listEntries: directory =>
     withVaultError(directory, NativeStore.listEntries(directory)),

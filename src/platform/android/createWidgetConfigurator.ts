@@ -3,11 +3,19 @@ import { hasWidgetAccess } from '../../billing/entitlement';
 import { readCachedConfig } from '../../vault/settings/vaultConfig';
 import { getTimeline } from '../../widgets/getTimeline';
 import { getPaneIndexes } from '../../widgets/model/createModel';
-import { getPaneKey, INITIAL_PANE_STATE, updatePaneState } from '../../widgets/paneState';
+import {
+  getPaneKey,
+  INITIAL_PANE_STATE,
+  updatePaneState,
+} from '../../widgets/paneState';
 import type { WidgetConfigurator } from '../../widgets/WidgetConfigurator';
 import { readWidgetEntitlement } from '../../widgets/widgetEntitlement';
 import type { WidgetEnvironment } from '../../widgets/WidgetEnvironment';
-import { getViewIdsKey, readWidgetRequest, type WidgetInstance } from './widgetRequest';
+import {
+  getViewIdsKey,
+  readWidgetRequest,
+  type WidgetInstance,
+} from './widgetRequest';
 
 interface ConfiguratorOptions {
   environment: WidgetEnvironment;
@@ -30,7 +38,10 @@ export function createWidgetConfigurator({
     const config = await readCachedConfig(appGroupStore);
     if (config === null) return;
     for (const paneIndex of getPaneIndexes(request.family)) {
-      const origin = { vaultId: config.vaultId, paneKey: getPaneKey(request, paneIndex) };
+      const origin = {
+        vaultId: config.vaultId,
+        paneKey: getPaneKey(request, paneIndex),
+      };
       await updatePaneState(appGroupStore, origin, INITIAL_PANE_STATE);
     }
   }
@@ -42,7 +53,9 @@ export function createWidgetConfigurator({
       const entitlement = await readWidgetEntitlement(appGroupStore);
       const views = config?.settings.views ?? [];
       const viewIds = getPaneIndexes(request.family).flatMap(paneIndex => {
-        const savedView = views.find(({ id }) => id === request.viewIds[paneIndex]);
+        const savedView = views.find(
+          ({ id }) => id === request.viewIds[paneIndex],
+        );
         return (savedView ?? views[paneIndex % views.length])?.id ?? [];
       });
       return {
@@ -61,7 +74,10 @@ export function createWidgetConfigurator({
       return entries[0]?.model ?? null;
     },
     async saveConfiguration(viewIds, url) {
-      await appGroupStore.writeEntry(getViewIdsKey(widget.widgetId), JSON.stringify(viewIds));
+      await appGroupStore.writeEntry(
+        getViewIdsKey(widget.widgetId),
+        JSON.stringify(viewIds),
+      );
       await resetPanes();
       await reloadWidgets();
       setResult('ok');

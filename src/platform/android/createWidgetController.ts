@@ -2,28 +2,44 @@ import type {
   WidgetRepresentation,
   WidgetTaskHandlerProps,
 } from 'react-native-android-widget';
+import type { Billing } from '../../billing/Billing';
 import { formatErrorMessage } from '../../i18n/errorMessages';
 import type { ExternalChanges } from '../../services/AppServices';
 import { getTimeline } from '../../widgets/getTimeline';
 import { handleTap } from '../../widgets/handleTap';
+import { updateWidgetEntitlement } from '../../widgets/widgetEntitlement';
 import type { WidgetEnvironment } from '../../widgets/WidgetEnvironment';
 import { renderWidget } from './widget/renderWidget';
-import { getViewIdsKey, readWidgetRequest, type WidgetInstance } from './widgetRequest';
+import {
+  getViewIdsKey,
+  readWidgetRequest,
+  type WidgetInstance,
+} from './widgetRequest';
 
 /** The launcher and system services that widgets use. */
 export interface WidgetHost {
   listWidgets(): Promise<WidgetInstance[]>;
-  drawWidget(widgetId: number, representation: WidgetRepresentation): Promise<void>;
+  drawWidget(
+    widgetId: number,
+    representation: WidgetRepresentation,
+  ): Promise<void>;
   /** Replaces the previously scheduled update of all widgets. */
   scheduleUpdate(time: number): void;
   showMessage(message: string): void;
 }
 
-type WidgetTask = Pick<WidgetTaskHandlerProps, 'widgetAction' | 'clickActionData'> & {
+type WidgetTask = Pick<
+  WidgetTaskHandlerProps,
+  'widgetAction' | 'clickActionData'
+> & {
   widgetInfo: WidgetInstance;
 };
 
-export function createWidgetController(environment: WidgetEnvironment, host: WidgetHost) {
+export function createWidgetController(
+  environment: WidgetEnvironment,
+  host: WidgetHost,
+  billing: Pick<Billing, 'currentEntitlement'>,
+) {
   const { appGroupStore } = environment;
   const changeListeners = new Set<() => void>();
   let runningUpdate = Promise.resolve();
@@ -35,7 +51,10 @@ export function createWidgetController(environment: WidgetEnvironment, host: Wid
     const { entries, reloadTime } = await getTimeline(environment, request);
     const [currentEntry, nextEntry] = entries;
     if (currentEntry?.model.kind === 'homeScreen') {
-      await host.drawWidget(widget.widgetId, renderWidget(currentEntry.model, widget.height));
+      await host.drawWidget(
+        widget.widgetId,
+        renderWidget(currentEntry.model, widget.height),
+      );
     }
     return Math.min(nextEntry?.time ?? Infinity, reloadTime);
   }
@@ -61,7 +80,22 @@ export function createWidgetController(environment: WidgetEnvironment, host: Wid
     return queuedUpdate;
   }
 
-  async function handleTask({ widgetAction, widgetInfo, clickActionData }: WidgetTask): Promise<void> {
+  /** Google Play reports no expiry date, so only a query reveals a lapse. */
+  async function refreshEntitlement(): Promise<void> {
+    const entitlement = await billing.currentEntitlement().catch(() => null);
+    if (
+      entitlement &&
+      (await updateWidgetEntitlement(appGroupStore, entitlement))
+    ) {
+      await reloadWidgets();
+    }
+  }
+
+  async function handleTask({
+    widgetAction,
+    widgetInfo,
+    clickActionData,
+  }: WidgetTask): Promise<void> {
     if (widgetAction === 'WIDGET_DELETED') {
       return appGroupStore.deleteEntry(getViewIdsKey(widgetInfo.widgetId));
     }
@@ -73,6 +107,7 @@ export function createWidgetController(environment: WidgetEnvironment, host: Wid
     }
     await reloadWidgets();
     changeListeners.forEach(listener => listener());
+    if (widgetAction === 'WIDGET_UPDATE') await refreshEntitlement();
   }
 
   // Widget tasks run in the app's JavaScript runtime.

@@ -28,7 +28,11 @@ function extractPageUrl(link: string): string {
 
   const text = words.join(' ');
   const hasOwnText = text !== '' && text !== title;
-  const pageQuery = new URLSearchParams({ url, title, ...(hasOwnText && { text }) });
+  const pageQuery = new URLSearchParams({
+    url,
+    title,
+    ...(hasOwnText && { text }),
+  });
   return `${CAPTURE_PREFIX}${pageQuery.toString()}`;
 }
 

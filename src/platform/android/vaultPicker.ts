@@ -6,7 +6,10 @@ import { withVaultError } from './withVaultError';
 function createVaultFs(treeUri: string): VaultFs {
   return {
     async listDirectory(path) {
-      const entries = await withVaultError(path, NativeVault.listDirectory(treeUri, path));
+      const entries = await withVaultError(
+        path,
+        NativeVault.listDirectory(treeUri, path),
+      );
       return entries.map(({ isDirectory, ...entry }) => ({
         ...entry,
         kind: isDirectory ? 'directory' : 'file',
@@ -14,7 +17,10 @@ function createVaultFs(treeUri: string): VaultFs {
     },
     readFile: path => withVaultError(path, NativeVault.readFile(treeUri, path)),
     replaceFile: (path, expectedContent, newContent) =>
-      withVaultError(path, NativeVault.replaceFile(treeUri, path, expectedContent, newContent)),
+      withVaultError(
+        path,
+        NativeVault.replaceFile(treeUri, path, expectedContent, newContent),
+      ),
     createFile: (path, content) =>
       withVaultError(path, NativeVault.createFile(treeUri, path, content)),
     createDirectory: path =>
@@ -34,7 +40,9 @@ async function pickVault(): Promise<Vault | null> {
 async function restoreVault(): Promise<VaultAccess> {
   try {
     const record = await NativeVault.restoreVault();
-    return record ? { status: 'ready', vault: createVault(record) } : { status: 'none' };
+    return record
+      ? { status: 'ready', vault: createVault(record) }
+      : { status: 'none' };
   } catch {
     return { status: 'unreachable' };
   }

@@ -1,5 +1,8 @@
 import { ToastAndroid } from 'react-native';
-import { getWidgetInfo, requestWidgetUpdateById } from 'react-native-android-widget';
+import {
+  getWidgetInfo,
+  requestWidgetUpdateById,
+} from 'react-native-android-widget';
 import NativeWidgetScheduler from '../specs/NativeWidgetSchedulerAndroid';
 import type { WidgetHost } from './createWidgetController';
 

@@ -1,7 +1,10 @@
 import * as z from 'zod/mini';
 import type { AppGroupStore } from '../../vault/AppGroupStore';
 import { readJsonEntry } from '../../widgets/jsonEntry';
-import type { HomeScreenFamily, WidgetRequest } from '../../widgets/WidgetModel';
+import type {
+  HomeScreenFamily,
+  WidgetRequest,
+} from '../../widgets/WidgetModel';
 
 /** Sizes are in dp. */
 export interface WidgetInstance {
@@ -33,7 +36,11 @@ export async function readWidgetRequest(
   widget: WidgetInstance,
 ): Promise<WidgetRequest> {
   const { widgetId, height } = widget;
-  const viewIds = await readJsonEntry(store, getViewIdsKey(widgetId), viewIdsSchema);
+  const viewIds = await readJsonEntry(
+    store,
+    getViewIdsKey(widgetId),
+    viewIdsSchema,
+  );
   return {
     widgetKey: String(widgetId),
     family: getFamily(widget),

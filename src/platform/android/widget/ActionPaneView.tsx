@@ -5,7 +5,12 @@ import { Badge } from './Badge';
 import { Button, HeaderButton, type IconPosition } from './Button';
 import { getHeaderStyle } from './Header';
 import { Text } from './Text';
-import { CENTERED_ROW, FILL_HEIGHT, FILL_WIDTH, type WidgetTheme } from './widgetTheme';
+import {
+  CENTERED_ROW,
+  FILL_HEIGHT,
+  FILL_WIDTH,
+  type WidgetTheme,
+} from './widgetTheme';
 
 const TILE_GAP = 6;
 const NARROW_PADDING = 10;
@@ -20,10 +25,21 @@ interface TileRowProps {
   iconPosition?: IconPosition;
 }
 
-function TileRow({ buttons, theme, weight = 1, iconPosition = 'none' }: TileRowProps) {
+function TileRow({
+  buttons,
+  theme,
+  weight = 1,
+  iconPosition = 'none',
+}: TileRowProps) {
   return (
     <FlexWidget
-      style={{ ...FILL_HEIGHT, flex: weight, flexDirection: 'row', flexGap: TILE_GAP, marginTop: TILE_GAP }}
+      style={{
+        ...FILL_HEIGHT,
+        flex: weight,
+        flexDirection: 'row',
+        flexGap: TILE_GAP,
+        marginTop: TILE_GAP,
+      }}
     >
       {buttons.map(button => (
         <Button
@@ -34,7 +50,9 @@ function TileRow({ buttons, theme, weight = 1, iconPosition = 'none' }: TileRowP
           style={{
             ...FILL_WIDTH,
             borderRadius: radius.control,
-            ...(button.tone === 'error' && { backgroundColor: theme.colors.surfaceVariant }),
+            ...(button.tone === 'error' && {
+              backgroundColor: theme.colors.surfaceVariant,
+            }),
           }}
         />
       ))}
@@ -47,9 +65,15 @@ interface ActionPaneViewProps {
   theme: WidgetTheme;
 }
 
-function Tiles({ pane: { moveButtons, otherButtons }, theme }: ActionPaneViewProps) {
+function Tiles({
+  pane: { moveButtons, otherButtons },
+  theme,
+}: ActionPaneViewProps) {
   const { metrics, paneHeight, isNarrow } = theme;
-  const height = Math.min(paneHeight - 2 * metrics.verticalPadding - metrics.headerHeight, MAX_BODY_HEIGHT);
+  const height = Math.min(
+    paneHeight - 2 * metrics.verticalPadding - metrics.headerHeight,
+    MAX_BODY_HEIGHT,
+  );
   const style = { width: 'match_parent', height } as const;
   return isNarrow ? (
     <FlexWidget style={{ ...style, paddingHorizontal: NARROW_PADDING }}>
@@ -58,9 +82,21 @@ function Tiles({ pane: { moveButtons, otherButtons }, theme }: ActionPaneViewPro
       <TileRow buttons={otherButtons} theme={theme} />
     </FlexWidget>
   ) : (
-    <FlexWidget style={{ ...style, paddingHorizontal: metrics.horizontalPadding }}>
-      <TileRow buttons={moveButtons} theme={theme} weight={3} iconPosition={height >= MIN_STACKED_BODY_HEIGHT ? 'top' : 'none'} />
-      <TileRow buttons={otherButtons} theme={theme} weight={2} iconPosition="left" />
+    <FlexWidget
+      style={{ ...style, paddingHorizontal: metrics.horizontalPadding }}
+    >
+      <TileRow
+        buttons={moveButtons}
+        theme={theme}
+        weight={3}
+        iconPosition={height >= MIN_STACKED_BODY_HEIGHT ? 'top' : 'none'}
+      />
+      <TileRow
+        buttons={otherButtons}
+        theme={theme}
+        weight={2}
+        iconPosition="left"
+      />
     </FlexWidget>
   );
 }
@@ -71,7 +107,12 @@ export function ActionPaneView({ pane, theme }: ActionPaneViewProps) {
     <FlexWidget style={FILL_HEIGHT}>
       <FlexWidget style={getHeaderStyle(metrics)}>
         <FlexWidget style={{ ...FILL_WIDTH, ...CENTERED_ROW }}>
-          <Text text={pane.title} size={metrics.titleFontSize} font="bold" color={colors.onSurface} />
+          <Text
+            text={pane.title}
+            size={metrics.titleFontSize}
+            font="bold"
+            color={colors.onSurface}
+          />
         </FlexWidget>
         {pane.badge && <Badge badge={pane.badge} theme={theme} />}
         <HeaderButton button={pane.closeButton} theme={theme} />

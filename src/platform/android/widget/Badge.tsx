@@ -3,7 +3,13 @@ import type { WidgetBadge } from '../../../widgets/WidgetModel';
 import { Text } from './Text';
 import type { WidgetTheme } from './widgetTheme';
 
-export function Badge({ badge, theme: { colors, metrics } }: { badge: WidgetBadge; theme: WidgetTheme }) {
+export function Badge({
+  badge,
+  theme: { colors, metrics },
+}: {
+  badge: WidgetBadge;
+  theme: WidgetTheme;
+}) {
   const { foreground, container } = TONE_COLORS[badge.tone];
   return (
     <Text

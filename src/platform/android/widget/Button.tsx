@@ -23,7 +23,12 @@ const FITTED_LABEL = {
   adjustsFontSizeToFit: true,
 } as const;
 
-export function Button({ button, theme: { colors, metrics }, iconPosition, style }: ButtonProps) {
+export function Button({
+  button,
+  theme: { colors, metrics },
+  iconPosition,
+  style,
+}: ButtonProps) {
   const { foreground, container } = TONE_COLORS[button.tone];
   const color = colors[foreground];
   const hasIcon = iconPosition !== 'none';
@@ -39,7 +44,9 @@ export function Button({ button, theme: { colors, metrics }, iconPosition, style
         ...style,
       }}
     >
-      {hasIcon && <Icon name={button.icon} color={color} size={metrics.titleFontSize} />}
+      {hasIcon && (
+        <Icon name={button.icon} color={color} size={metrics.titleFontSize} />
+      )}
       {button.label !== '' && (
         <Text
           text={button.label}
@@ -53,16 +60,33 @@ export function Button({ button, theme: { colors, metrics }, iconPosition, style
   );
 }
 
-export function HeaderButton({ button, theme }: Pick<ButtonProps, 'button' | 'theme'>) {
+export function HeaderButton({
+  button,
+  theme,
+}: Pick<ButtonProps, 'button' | 'theme'>) {
   const height = theme.metrics.headerHeight;
   const style = { height, marginLeft: 8, borderRadius: height / 2 };
   const props = { button, theme };
   if (button.label === '') {
-    return <Button {...props} iconPosition="left" style={{ ...style, width: height }} />;
+    return (
+      <Button
+        {...props}
+        iconPosition="left"
+        style={{ ...style, width: height }}
+      />
+    );
   }
   return theme.isNarrow ? (
-    <Button {...props} iconPosition="none" style={{ ...style, width: 1.75 * height }} />
+    <Button
+      {...props}
+      iconPosition="none"
+      style={{ ...style, width: 1.75 * height }}
+    />
   ) : (
-    <Button {...props} iconPosition="left" style={{ ...style, paddingHorizontal: 10 }} />
+    <Button
+      {...props}
+      iconPosition="left"
+      style={{ ...style, paddingHorizontal: 10 }}
+    />
   );
 }

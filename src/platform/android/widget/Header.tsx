@@ -15,7 +15,13 @@ export function getHeaderStyle(metrics: WidgetMetrics): FlexWidgetStyle {
   };
 }
 
-export function Header({ header, theme }: { header: WidgetHeader; theme: WidgetTheme }) {
+export function Header({
+  header,
+  theme,
+}: {
+  header: WidgetHeader;
+  theme: WidgetTheme;
+}) {
   const { colors, metrics } = theme;
   const size = metrics.titleFontSize;
   return (
@@ -27,13 +33,26 @@ export function Header({ header, theme }: { header: WidgetHeader; theme: WidgetT
         <FlexWidget style={{ ...CENTERED_ROW, flexGap: 4 }}>
           {/* In a row that wraps its content, a weight only lets the title shrink. */}
           <FlexWidget style={{ flex: 1 }}>
-            <Text text={header.title} size={size} font="bold" color={colors.primary} />
+            <Text
+              text={header.title}
+              size={size}
+              font="bold"
+              color={colors.primary}
+            />
           </FlexWidget>
-          {header.titleTap && <Icon name="switchView" color={colors.primary} size={size - 2} />}
+          {header.titleTap && (
+            <Icon name="switchView" color={colors.primary} size={size - 2} />
+          )}
         </FlexWidget>
       </FlexWidget>
       {header.countLabel !== null && (
-        <Text text={header.countLabel} size={size} font="bold" color={colors.onSurface} style={{ marginLeft: 8 }} />
+        <Text
+          text={header.countLabel}
+          size={size}
+          font="bold"
+          color={colors.onSurface}
+          style={{ marginLeft: 8 }}
+        />
       )}
       {header.button && <HeaderButton button={header.button} theme={theme} />}
     </FlexWidget>

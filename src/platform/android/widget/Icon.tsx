@@ -45,7 +45,9 @@ interface IconProps {
 
 export function Icon({ name, color, size }: IconProps) {
   const shapes = ICON_DATA[name].node.map(([tagName, attributes]) => {
-    const pairs = Object.entries(attributes).map(([key, value]) => `${key}="${String(value)}"`);
+    const pairs = Object.entries(attributes).map(
+      ([key, value]) => `${key}="${String(value)}"`,
+    );
     return `<${tagName} ${pairs.join(' ')}/>`;
   });
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 24 24" color="${color}" fill="none" stroke="${color}" stroke-width="2.2" stroke-linecap="round" stroke-linejoin="round">${shapes.join('')}</svg>`;

@@ -7,7 +7,13 @@ import { CIRCLE_GAP, TaskRow } from './TaskRow';
 import { Text } from './Text';
 import { CENTERED_ROW, FILL_HEIGHT, type WidgetTheme } from './widgetTheme';
 
-function Heading({ heading, theme: { colors, metrics } }: { heading: WidgetHeading; theme: WidgetTheme }) {
+function Heading({
+  heading,
+  theme: { colors, metrics },
+}: {
+  heading: WidgetHeading;
+  theme: WidgetTheme;
+}) {
   return (
     <FlexWidget
       style={{
@@ -26,7 +32,13 @@ function Heading({ heading, theme: { colors, metrics } }: { heading: WidgetHeadi
   );
 }
 
-export function ListPaneView({ pane: { header, items, footer }, theme }: { pane: ListPane; theme: WidgetTheme }) {
+export function ListPaneView({
+  pane: { header, items, footer },
+  theme,
+}: {
+  pane: ListPane;
+  theme: WidgetTheme;
+}) {
   const { colors, metrics } = theme;
   return (
     <FlexWidget style={FILL_HEIGHT}>
@@ -47,10 +59,15 @@ export function ListPaneView({ pane: { header, items, footer }, theme }: { pane:
             ...CENTERED_ROW,
             width: 'match_parent',
             height: metrics.captionHeight,
-            paddingLeft: metrics.horizontalPadding + metrics.circleSize + CIRCLE_GAP,
+            paddingLeft:
+              metrics.horizontalPadding + metrics.circleSize + CIRCLE_GAP,
           }}
         >
-          <Text text={footer.label} size={metrics.captionFontSize + 1} color={colors.onSurfaceVariant} />
+          <Text
+            text={footer.label}
+            size={metrics.captionFontSize + 1}
+            color={colors.onSurfaceVariant}
+          />
         </FlexWidget>
       )}
     </FlexWidget>

@@ -26,7 +26,11 @@ export function MessagePaneView({ pane, theme }: MessagePaneViewProps) {
       {pane.header && <Header header={pane.header} theme={theme} />}
       <FlexWidget
         {...getClickProps(pane.tap, describeMessage(pane))}
-        style={{ ...FILL_HEIGHT, ...CENTERED_CONTENT, paddingHorizontal: metrics.horizontalPadding }}
+        style={{
+          ...FILL_HEIGHT,
+          ...CENTERED_CONTENT,
+          paddingHorizontal: metrics.horizontalPadding,
+        }}
       >
         {paneHeight >= MIN_ICON_PANE_HEIGHT && (
           <FlexWidget
@@ -39,7 +43,11 @@ export function MessagePaneView({ pane, theme }: MessagePaneViewProps) {
               backgroundColor: colors.primaryContainer,
             }}
           >
-            <Icon name={pane.icon} color={colors.onPrimaryContainer} size={19} />
+            <Icon
+              name={pane.icon}
+              color={colors.onPrimaryContainer}
+              size={19}
+            />
           </FlexWidget>
         )}
         <Text

@@ -17,7 +17,8 @@ interface RowProps {
 
 function Circle({ row, theme: { colors, metrics } }: RowProps) {
   const size = metrics.circleSize;
-  if (row.isQueued) return <Icon name="queued" color={colors.warning} size={size} />;
+  if (row.isQueued)
+    return <Icon name="queued" color={colors.warning} size={size} />;
   const paths = getTaskCircleShapes(row.status, row.circleTone, colors).map(
     ({ d, fill, stroke, strokeWidth }) =>
       `<path d="${d}" fill="${fill}" stroke="${stroke}" stroke-width="${strokeWidth}"/>`,
@@ -53,7 +54,9 @@ export function TaskRow({ row, theme }: RowProps) {
   const { horizontalPadding, rowHeight } = theme.metrics;
   const circleLabel = t('android.completeTask', { text: row.text });
   return (
-    <FlexWidget style={{ flexDirection: 'row', width: 'match_parent', height: rowHeight }}>
+    <FlexWidget
+      style={{ flexDirection: 'row', width: 'match_parent', height: rowHeight }}
+    >
       {/* The tap area includes the pane's padding, which doubles its width. */}
       <FlexWidget
         {...getClickProps(row.circleTap, circleLabel)}
@@ -68,7 +71,11 @@ export function TaskRow({ row, theme }: RowProps) {
       </FlexWidget>
       <FlexWidget
         {...getClickProps(row.rowTap, row.accessibilityLabel)}
-        style={{ ...FILL_WIDTH, ...CENTERED_ROW, paddingRight: horizontalPadding }}
+        style={{
+          ...FILL_WIDTH,
+          ...CENTERED_ROW,
+          paddingRight: horizontalPadding,
+        }}
       >
         <FlexWidget style={{ ...FILL_WIDTH, ...CENTERED_ROW }}>
           <TaskText row={row} theme={theme} />

@@ -1,4 +1,8 @@
-import { TextWidget, type HexColor, type TextWidgetStyle } from 'react-native-android-widget';
+import {
+  TextWidget,
+  type HexColor,
+  type TextWidgetStyle,
+} from 'react-native-android-widget';
 import { fonts } from '../../../theme/typography';
 
 interface TextProps {
@@ -11,7 +15,14 @@ interface TextProps {
 }
 
 /** Ignores the system text size: the model has already fitted its rows to `size`. */
-export function Text({ text, size, color, font = 'regular', maxLines = 1, style }: TextProps) {
+export function Text({
+  text,
+  size,
+  color,
+  font = 'regular',
+  maxLines = 1,
+  style,
+}: TextProps) {
   return (
     <TextWidget
       text={text}

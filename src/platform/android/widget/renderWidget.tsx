@@ -29,7 +29,9 @@ function PaneView({ pane, theme }: PaneViewProps) {
 function describePane(pane: WidgetPane): string {
   switch (pane.kind) {
     case 'list':
-      return [pane.header.title, pane.header.countLabel].filter(Boolean).join(', ');
+      return [pane.header.title, pane.header.countLabel]
+        .filter(Boolean)
+        .join(', ');
     case 'actions':
       return pane.title;
     case 'message':
@@ -43,7 +45,11 @@ interface WidgetViewProps {
   colors: Palette;
 }
 
-function WidgetView({ model: { family, metrics, panes }, height, colors }: WidgetViewProps) {
+function WidgetView({
+  model: { family, metrics, panes },
+  height,
+  colors,
+}: WidgetViewProps) {
   const isSideBySide = family === 'extraLarge';
   const paneHeight = isSideBySide ? height : height / panes.length;
   const theme = { colors, metrics, paneHeight, isNarrow: family === 'small' };
@@ -70,7 +76,8 @@ function WidgetView({ model: { family, metrics, panes }, height, colors }: Widge
               : {
                   ...FILL_HEIGHT,
                   paddingTop: paneIndex > 0 ? metrics.verticalPadding : 0,
-                  paddingBottom: paneIndex < panes.length - 1 ? metrics.verticalPadding : 0,
+                  paddingBottom:
+                    paneIndex < panes.length - 1 ? metrics.verticalPadding : 0,
                 }
           }
         >

@@ -37,6 +37,7 @@ test.each([
   ['overlapping Unicode properties', '/(\\p{Script=Thai}|\\p{L})+!/u'],
   ['adjacent wildcards', '/.*.*.*x/'],
   ['adjacent repetitions', '/a*a*a*b/'],
+  ['a chain of overlapping repetitions', '/.+a+\\w+!/'],
   ['many separated wildcards', '/.*a.*a.*a.*x/'],
   ['many optional elements', `/${'a?'.repeat(30)}${'a'.repeat(30)}/`],
   ['many ambiguous groups', `/${'(a|a)'.repeat(30)}b/`],

@@ -1,5 +1,5 @@
 import { isTaskOpen } from '../tasks/taskDate';
-import { PRIORITIES, type StatusType, type TaskContext } from '../tasks/types';
+import { PRIORITIES, STATUS_TYPES, type TaskContext } from '../tasks/types';
 import type { TaskFilter } from '../views/CompiledView';
 import { isTaskBlocked, isTaskBlocking } from '../views/dependencies';
 import { createPriorityFilter, negateFilter } from '../views/filters';
@@ -8,15 +8,6 @@ import { isOneOf } from '../views/isOneOf';
 import { parseDateFilter } from './parseDateFilter';
 import { parseTextFilter } from './parseTextFilter';
 import { suggestCandidate, suggestInstruction } from './suggestions';
-
-const STATUS_TYPES: readonly StatusType[] = [
-  'TODO',
-  'IN_PROGRESS',
-  'ON_HOLD',
-  'DONE',
-  'CANCELLED',
-  'NON_TASK',
-];
 
 /** Each row holds an instruction, its negation and the filter of the first. */
 const FILTER_PAIRS: readonly [string, string, TaskFilter][] = [

@@ -1,15 +1,13 @@
-import { parse, type RootNode } from 'regjsparser';
+import {
+  canMatchEmpty,
+  createSamples,
+  isLookaround,
+  parsePattern,
+  type RegexNode,
+} from './regexTree';
 
 // A matcher backtracks where one character permits several choices. The cost of
 // a pattern is the product of the choice counts at such points.
-
-const FEATURES = {
-  lookbehind: true,
-  namedGroups: true,
-  unicodePropertyEscape: true,
-  unicodeSet: true,
-} as const;
-type RegexNode = RootNode<typeof FEATURES>;
 
 /** Describes the part of a pattern from some position to its end. */
 interface Suffix {
@@ -28,9 +26,10 @@ const EMPTY_SUFFIX: Suffix = {
 };
 /** Choices of a repetition that can stop at several positions of a task's line. */
 const MINIMUM_REPETITION_COST = 10;
+const ADJACENT_REPETITION_COST = 30;
 const MAXIMUM_REPETITION_COST = 100;
-/** Members of the large character classes outside ASCII. */
-const NON_ASCII_SAMPLES = [...'\téÉяЯαאب中あ한٣€—\u00a0\u0301😀'];
+/** Above this, two adjacent repetitions are nearly the same, as in `.*.*`. */
+const MAXIMUM_ADJACENT_SIMILARITY = 0.8;
 
 function getUnion(...sets: string[][]): string[] {
   return [...new Set(sets.flat())];
@@ -40,44 +39,6 @@ function getUnion(...sets: string[][]): string[] {
 function getSimilarity(left: string[], right: string[]): number {
   const unionSize = getUnion(left, right).length;
   return (left.length + right.length - unionSize) / unionSize;
-}
-
-function listCodePoints(node: object): number[] {
-  if ('codePoint' in node) return [node.codePoint as number];
-  if ('max' in node && 'min' in node && typeof node.min === 'object') {
-    // The neighbours of a range are members of its negation.
-    const [minimum = 0] = listCodePoints(node.min as object);
-    const [maximum = 0] = listCodePoints(node.max as object);
-    return [minimum - 1, minimum, maximum, maximum + 1];
-  }
-  return 'body' in node ? (node.body as object[]).flatMap(listCodePoints) : [];
-}
-
-/** Two character classes of `root` that overlap share one of these characters. */
-function createSamples(root: RegexNode): string[] {
-  const printableAscii = Array.from({ length: 95 }, (_, index) => 32 + index);
-  const characters = [...printableAscii, ...listCodePoints(root)]
-    .filter(codePoint => codePoint >= 0 && codePoint <= 0x10ffff)
-    .map(codePoint => String.fromCodePoint(codePoint));
-  return getUnion(characters, NON_ASCII_SAMPLES);
-}
-
-function canMatchEmpty(node: RegexNode): boolean {
-  switch (node.type) {
-    case 'anchor':
-    case 'reference':
-      return true;
-    case 'quantifier':
-      return node.min === 0 || canMatchEmpty(node.body[0]);
-    case 'disjunction':
-      return node.body.some(canMatchEmpty);
-    case 'group':
-      return /look/i.test(node.behavior) || node.body.every(canMatchEmpty);
-    case 'alternative':
-      return node.body.every(canMatchEmpty);
-    default:
-      return false;
-  }
 }
 
 function mergeChoices(choices: Suffix[]): Suffix {
@@ -96,20 +57,21 @@ function mergeChoices(choices: Suffix[]): Suffix {
   };
 }
 
-/** The number of ways in which a repetition of `characters` can hand over to `next`. */
+/** The number of ways in which a repetition of `characters` can end before `next`. */
 function getRepetitionCost(characters: string[], next: Suffix): number {
   const similarity = getSimilarity(characters, next.firstCharacters);
   if (similarity === 0) return 1;
-  if (getSimilarity(characters, next.repeatedCharacters) > 0.8) return Infinity;
+  const adjacentSimilarity = getSimilarity(characters, next.repeatedCharacters);
+  if (adjacentSimilarity > MAXIMUM_ADJACENT_SIMILARITY) return Infinity;
   return Math.max(
-    MINIMUM_REPETITION_COST,
+    adjacentSimilarity > 0 ? ADJACENT_REPETITION_COST : MINIMUM_REPETITION_COST,
     similarity * MAXIMUM_REPETITION_COST,
   );
 }
 
 /** Estimates how many times a matcher can rescan a text. Throws for invalid syntax. */
 export function estimateRegexCost(pattern: string, flags: string): number {
-  const root = parse(pattern, flags, FEATURES);
+  const root = parsePattern(pattern, flags);
   const samples = createSamples(root);
   const characterFlags = flags.replace(/[^isuv]/g, '');
 
@@ -138,6 +100,7 @@ export function estimateRegexCost(pattern: string, flags: string): number {
       maximum - minimum + 1,
       getRepetitionCost(characters, next),
     );
+    const iterationCost = iteration.cost === 1 ? 1 : iteration.cost ** maximum;
     const isOptional = minimum === 0;
     return {
       firstCharacters: isOptional ? afterIteration : characters,
@@ -145,10 +108,7 @@ export function estimateRegexCost(pattern: string, flags: string): number {
         maximum === Infinity ? characters : [],
         isOptional ? next.repeatedCharacters : [],
       ),
-      cost:
-        (iteration.cost === 1 ? 1 : iteration.cost ** maximum) *
-        stopCost *
-        next.cost,
+      cost: iterationCost * stopCost * next.cost,
     };
   }
 
@@ -178,8 +138,7 @@ export function estimateRegexCost(pattern: string, flags: string): number {
           next,
         );
       case 'group': {
-        if (!/look/i.test(node.behavior))
-          return prependSequence(node.body, next);
+        if (!isLookaround(node)) return prependSequence(node.body, next);
         // The matcher never backtracks into a lookaround.
         const inner = prependSequence(node.body, EMPTY_SUFFIX);
         const cost = Math.max(inner.cost, next.cost);

@@ -3,8 +3,15 @@ import type { IsoDate } from '../dates/types';
 export type TaskStatus = 'todo' | 'in_progress' | 'done' | 'cancelled';
 
 /** Status categories of the Tasks plugin, which its query language reads. */
-export type StatusType =
-  'TODO' | 'IN_PROGRESS' | 'ON_HOLD' | 'DONE' | 'CANCELLED' | 'NON_TASK';
+export const STATUS_TYPES = [
+  'TODO',
+  'IN_PROGRESS',
+  'ON_HOLD',
+  'DONE',
+  'CANCELLED',
+  'NON_TASK',
+] as const;
+export type StatusType = (typeof STATUS_TYPES)[number];
 
 export interface StatusDefinition {
   symbol: string;

@@ -27,7 +27,6 @@ export const CONDITION_GROUP_KEYS = [
   'heading',
   'tag',
 ] as const;
-export type ConditionGroupKey = (typeof CONDITION_GROUP_KEYS)[number];
 
 export const CONDITION_SORT_KEYS = [
   ...CONDITION_GROUP_KEYS,

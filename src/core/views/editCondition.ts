@@ -38,13 +38,14 @@ export function changeOperator(
   operator: ConditionOperator,
 ): Condition {
   if (!requiresValue(operator)) return { ...condition, operator, value: '' };
-  const [start, end = DEFAULT_RANGE_END] = [condition.value].flat();
-  const value = start || getDefaultValue(condition.field);
-  return {
-    ...condition,
-    operator,
-    value: operator === 'between' ? [value, end] : value,
-  };
+  const [firstValue, endValue] = [condition.value].flat();
+  const value = firstValue || getDefaultValue(condition.field);
+  if (operator !== 'between') return { ...condition, operator, value };
+  const range: [string, string] =
+    condition.operator === 'before'
+      ? ['today', value]
+      : [value, endValue ?? DEFAULT_RANGE_END];
+  return { ...condition, operator, value: range };
 }
 
 /** `valueIndex` is 1 for the end of a range, else 0. */

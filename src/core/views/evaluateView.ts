@@ -14,16 +14,17 @@ export function arrangeTasks(
   { sortKeys, groupers, limit, groupLimit }: CompiledView,
   matchingTasks: readonly Task[],
 ): ViewMatches {
-  const tasks = sortTasks(matchingTasks, sortKeys, limit ?? Infinity);
-  const groups = groupTasks(tasks, groupers);
-  if (groupLimit === null) return { taskCount: tasks.length, groups };
-  const limitedGroups = groups
-    .map(group => ({ ...group, tasks: group.tasks.slice(0, groupLimit) }))
+  const tasks =
+    limit === null ? matchingTasks : sortTasks(matchingTasks, sortKeys, limit);
+  // Sorting within each group meets fewer ties than sorting all tasks would.
+  const groups = groupTasks(tasks, groupers)
+    .map(group => ({
+      ...group,
+      tasks: sortTasks(group.tasks, sortKeys, groupLimit ?? Infinity),
+    }))
     .filter(group => group.tasks.length > 0);
-  return {
-    taskCount: getDistinctTasks(limitedGroups).length,
-    groups: limitedGroups,
-  };
+  const countedTasks = groupLimit === null ? tasks : getDistinctTasks(groups);
+  return { taskCount: countedTasks.length, groups };
 }
 
 export function evaluateView(

@@ -74,7 +74,7 @@ export function createGrouperTable(context: TaskContext) {
       getLabel: ({ priority }) => ({ kind: 'priority', priority }),
     },
     urgency: {
-      getValue: task => -getUrgency(task).toFixed(2),
+      getValue: task => -Number(getUrgency(task).toFixed(2)),
       getLabel: task => ({ kind: 'urgency', urgency: getUrgency(task) }),
     },
     recurring: {

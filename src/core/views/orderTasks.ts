@@ -54,6 +54,7 @@ export function sortTasks(
   keys: readonly SortKey[],
   limit = Infinity,
 ): Task[] {
+  if (tasks.length <= 1) return tasks.slice(0, limit);
   const sortedTasks: Task[] = [];
   const cache: CollationCache = new Map();
   function appendSorted(tiedTasks: readonly Task[], keyIndex: number) {
@@ -73,12 +74,12 @@ export function sortTasks(
 
 /** Returns the innermost groups in order. Each keeps the order of `tasks`. */
 export function groupTasks(
-  tasks: Task[],
+  tasks: readonly Task[],
   groupers: readonly Grouper[],
 ): TaskGroup[] {
   const cache: CollationCache = new Map();
   let groups: TaskGroup[] =
-    tasks.length > 0 ? [{ key: 'group', labels: [], tasks }] : [];
+    tasks.length > 0 ? [{ key: 'group', labels: [], tasks: [...tasks] }] : [];
   for (const grouper of groupers) {
     groups = groups.flatMap(parent =>
       partitionTasks(parent.tasks, grouper, cache).map(partition => ({

@@ -49,7 +49,7 @@ export const VIEW_TEMPLATES: Record<
 };
 
 /** Random, because devices create views without coordination. */
-export function createViewId(): string {
+function createViewId(): string {
   return Math.floor(Math.random() * Number.MAX_SAFE_INTEGER).toString(36);
 }
 

@@ -1,5 +1,9 @@
 import * as z from 'zod/mini';
-import type { TaskFormat, TasksPluginOptions } from '../../core/tasks/types';
+import {
+  STATUS_TYPES,
+  type TaskFormat,
+  type TasksPluginOptions,
+} from '../../core/tasks/types';
 import { parseJson } from '../json';
 import { normalizePath } from '../../core/paths';
 import { readTextIfExists } from '../readText';
@@ -36,17 +40,7 @@ const statusList = ignoreInvalid(
       z.object({
         symbol: z.string().check(z.minLength(1)),
         name: z.string(),
-        type: z.catch(
-          z.enum([
-            'TODO',
-            'IN_PROGRESS',
-            'ON_HOLD',
-            'DONE',
-            'CANCELLED',
-            'NON_TASK',
-          ]),
-          'TODO',
-        ),
+        type: z.catch(z.enum(STATUS_TYPES), 'TODO'),
       }),
     ),
   ),

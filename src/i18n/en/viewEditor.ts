@@ -2,7 +2,6 @@ export const viewEditor = {
   newTitle: 'New view',
   editTitle: 'Edit view',
   name: 'Name',
-  namePlaceholder: 'Errands',
   nameRequired: 'Give the view a name.',
   mode: 'How the view picks tasks',
   modes: { conditions: 'Conditions', query: 'Query' },
@@ -23,7 +22,7 @@ export const viewEditor = {
     dateRange: '{{start}} – {{end}}',
     pickDate: 'Pick a date',
     placeholders: {
-      date: 'Or type one: in 10 days',
+      date: 'Type a date, like “in 10 days”',
       tag: 'Search or type a tag',
       path: 'Search folders or type a name',
       heading: 'Search or type a heading',
@@ -56,7 +55,7 @@ export const viewEditor = {
   group: { label: 'Group', title: 'Group by', none: 'No groups' },
   query: {
     label: 'Tasks query',
-    placeholder: 'not done\ndue before tomorrow\nsort by priority',
+    placeholder: 'Type a query, such as:\nnot done\ndue before tomorrow',
     paste: 'Paste query',
     clipboardEmpty: 'There’s no text to paste. Copy a query first.',
     replaced: 'The pasted query replaced the previous one.',

@@ -3,6 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../components/IconButton';
 import { spacing } from '../../theme/metrics';
 
+export const CHIP_GAP = 6;
+
 interface ChipRowProps {
   children: ReactNode;
   removeLabel: string;
@@ -33,7 +35,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    columnGap: 6,
+    columnGap: CHIP_GAP,
   },
   removeButton: { marginRight: -spacing.md },
 });

@@ -98,7 +98,6 @@ export function ViewEditor({ initialView, isNew }: ViewEditorProps) {
         <TextField
           ref={nameInput}
           label={t('viewEditor.name')}
-          placeholder={t('viewEditor.namePlaceholder')}
           value={draft.view.name}
           onChangeText={draft.setName}
           error={

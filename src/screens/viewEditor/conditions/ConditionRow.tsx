@@ -1,5 +1,5 @@
-import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Chip } from '../../../components/Chip';
 import { FieldError } from '../../../components/FieldError';
@@ -17,7 +17,7 @@ import { formatDayAndMonth } from '../../../i18n/dateLabels';
 import { formatQueryErrorCause } from '../../../i18n/viewLabels';
 import { useAppSelector } from '../../../store/hooks';
 import { selectToday } from '../../../store/sessionSlice';
-import { ChipRow } from '../ChipRow';
+import { CHIP_GAP, ChipRow } from '../ChipRow';
 import type { ConditionPicker } from './ConditionPickers';
 
 interface ConditionRowProps {
@@ -70,7 +70,7 @@ export function ConditionRow({
           onPress={() => onOpenPicker({ kind: 'operator' })}
         />
         {values.map((text, valueIndex) => (
-          <Fragment key={valueIndex}>
+          <View key={valueIndex} style={styles.value}>
             {valueIndex > 0 && (
               <AppText variant="message" color="onSurfaceVariant">
                 {t('viewEditor.conditions.rangeSeparator')}
@@ -84,7 +84,7 @@ export function ConditionRow({
               tone={error ? 'warning' : 'primary'}
               onPress={() => onOpenPicker({ kind: 'value', valueIndex })}
             />
-          </Fragment>
+          </View>
         ))}
       </ChipRow>
       {error && error.code !== 'missing_value' && (
@@ -93,3 +93,12 @@ export function ConditionRow({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  value: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: CHIP_GAP,
+    maxWidth: '100%',
+  },
+});

@@ -75,7 +75,7 @@ export function QueryInput({
       <TextInput
         aria-label={t('viewEditor.query.label')}
         placeholder={t('viewEditor.query.placeholder')}
-        placeholderTextColor={colors.outline}
+        placeholderTextColor={colors.onSurfaceVariant}
         selectionColor={colors.primary}
         value={query}
         onChangeText={onChange}
@@ -108,6 +108,7 @@ const useStyles = createStyleHook(colors => ({
   lineCopy: { flex: 1, lineHeight: LINE_HEIGHT, opacity: 0 },
   input: {
     ...typography.code,
+    zIndex: 1,
     lineHeight: LINE_HEIGHT,
     padding: 0,
     paddingTop: 0,

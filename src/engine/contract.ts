@@ -86,7 +86,7 @@ export interface EngineMethods {
   drainQueue(
     parameters: NoParameters,
   ): Promise<UpdateResult & { queuedCount: number }>;
-  /** Re-reads `paths` (files or directories), or scans the vault if `null`. */
+  /** Re-reads the settings and `paths` (files or directories); `null` scans all. */
   refreshIndex(parameters: { paths: string[] | null }): Promise<UpdateResult>;
   listViews(parameters: NoParameters): Promise<{ id: string; name: string }[]>;
   getMenuBarModel(parameters: NoParameters): Promise<MenuBarModel>;

@@ -39,6 +39,14 @@ test('on a Mac the widget says that the app must run', async () => {
   expect(widgets.readNote()).toBe(note);
 });
 
+test('the tapped Mac widget says so on the row, beside its Undo', async () => {
+  const widgets = await queueCompletion();
+  expect(await widgets.getPane()).toMatchObject({
+    header: { button: { label: 'Undo' } },
+    items: [{ badge: { label: 'App not running' } }],
+  });
+});
+
 test('a queued action is dated by its tap', async () => {
   const widgets = await queueCompletion();
   widgets.clock.advanceTime(48 * HOUR_MS);

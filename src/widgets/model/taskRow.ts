@@ -41,11 +41,10 @@ export function getRowBadge(
   headingDate: IsoDate | null,
 ): WidgetBadge | null {
   if (isQueued) {
-    const isDelegated = source.vaultStatus === 'delegated';
-    const label = t(
-      `widgets.badges.${isDelegated ? 'appNotRunning' : 'queued'}`,
-    );
-    return { label, tone: 'warning' };
+    const isWaitingForApp =
+      source.vaultStatus === 'delegated' && !action?.problem;
+    const key = isWaitingForApp ? 'appNotRunning' : 'queued';
+    return { label: t(`widgets.badges.${key}`), tone: 'warning' };
   }
   const change = action?.journal?.change;
   if (change?.hasUnreadableRecurrence) {

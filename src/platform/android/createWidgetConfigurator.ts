@@ -3,11 +3,7 @@ import { hasWidgetAccess } from '../../billing/entitlement';
 import { readCachedConfig } from '../../vault/settings/vaultConfig';
 import { getTimeline } from '../../widgets/getTimeline';
 import { getPaneIndexes } from '../../widgets/model/createModel';
-import {
-  getPaneKey,
-  INITIAL_PANE_STATE,
-  updatePaneState,
-} from '../../widgets/paneState';
+import { getPaneKey, updatePaneState } from '../../widgets/paneState';
 import type { WidgetConfigurator } from '../../widgets/WidgetConfigurator';
 import { readWidgetEntitlement } from '../../widgets/widgetEntitlement';
 import type { WidgetEnvironment } from '../../widgets/WidgetEnvironment';
@@ -42,7 +38,10 @@ export function createWidgetConfigurator({
         vaultId: config.vaultId,
         paneKey: getPaneKey(request, paneIndex),
       };
-      await updatePaneState(appGroupStore, origin, INITIAL_PANE_STATE);
+      await updatePaneState(appGroupStore, origin, {
+        viewId: null,
+        panel: null,
+      });
     }
   }
 

@@ -7,7 +7,6 @@ import { Provider as StoreProvider } from 'react-redux';
 import { ErrorBoundary } from './src/components/ErrorBoundary';
 import { ServicesContext } from './src/components/ServicesContext';
 import { SheetLockProvider } from './src/components/sheet/SheetLock';
-import { TaskActionsProvider } from './src/components/task/TaskActionsProvider';
 import { i18n } from './src/i18n';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import type { AppServices } from './src/services/AppServices';
@@ -39,9 +38,7 @@ function AppContent({ services }: { services: AppServices }) {
   return (
     <ErrorBoundary>
       <SheetLockProvider>
-        <TaskActionsProvider>
-          <RootNavigator />
-        </TaskActionsProvider>
+        <RootNavigator />
       </SheetLockProvider>
     </ErrorBoundary>
   );

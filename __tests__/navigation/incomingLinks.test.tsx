@@ -81,6 +81,18 @@ test('a link that arrives before the setup opens after it', async () => {
   );
 });
 
+test('a link closes an open sheet', async () => {
+  const services = await renderAppWithVault();
+  await pressButton('Options for Today');
+  await screen.findByText('Delete view');
+
+  await openLink(services, 'checkline://capture');
+
+  await waitFor(() =>
+    expect(screen.queryByText('Delete view')).not.toBeOnTheScreen(),
+  );
+});
+
 test('an open-note link is forwarded to the notes app', async () => {
   const services = await renderAppWithVault();
 

@@ -1,5 +1,5 @@
-import { radius, shadows, spacing } from '../theme/metrics';
 import { StyleSheet } from 'react-native';
+import { radius, shadows, spacing } from '../theme/metrics';
 import { Button, type ButtonProps } from './Button';
 
 export function FloatingButton(

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { spacing } from '../theme/metrics';
 import { ScreenFrame, useBottomInset } from './ScreenFrame';
 import { StatusSnackbar } from './StatusSnackbar';
-import { useScrollProps } from './useScrollProps';
+import { OverlayHeightContext, useScrollProps } from './useScrollProps';
 
 interface ScreenProps {
   children: ReactNode;
@@ -28,7 +28,7 @@ export function Screen({
 }: ScreenProps) {
   const navigation = useNavigation();
   const bottomInset = useBottomInset();
-  const { contentContainerStyle, ...scrollProps } = useScrollProps();
+  const [overlayHeight, setOverlayHeight] = useState(0);
   return (
     <ScreenFrame
       isWide={isWide}
@@ -36,21 +36,17 @@ export function Screen({
     >
       {header}
       <View style={styles.body}>
-        {isScrollable ? (
-          <ScrollView
-            {...scrollProps}
-            contentContainerStyle={[
-              contentContainerStyle,
-              styles.content,
-              !!footer && styles.contentAboveFooter,
-            ]}
-          >
-            {children}
-          </ScrollView>
-        ) : (
-          children
-        )}
-        <View style={[styles.overlay, { bottom: footer ? 0 : bottomInset }]}>
+        <OverlayHeightContext value={overlayHeight}>
+          {isScrollable ? (
+            <ScrollContent hasFooter={!!footer}>{children}</ScrollContent>
+          ) : (
+            children
+          )}
+        </OverlayHeightContext>
+        <View
+          onLayout={event => setOverlayHeight(event.nativeEvent.layout.height)}
+          style={[styles.overlay, { bottom: footer ? 0 : bottomInset }]}
+        >
           {overlay}
           <StatusSnackbar />
         </View>
@@ -66,9 +62,31 @@ export function Screen({
   );
 }
 
+function ScrollContent({
+  children,
+  hasFooter,
+}: {
+  children: ReactNode;
+  hasFooter: boolean;
+}) {
+  const { contentContainerStyle, ...scrollProps } = useScrollProps();
+  return (
+    <ScrollView
+      {...scrollProps}
+      contentContainerStyle={[
+        contentContainerStyle,
+        styles.content,
+        hasFooter && styles.contentAboveFooter,
+      ]}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
 const styles = StyleSheet.create({
   body: { flex: 1 },
-  content: { gap: spacing.md },
+  content: { flexGrow: 1, gap: spacing.md },
   contentAboveFooter: { paddingBottom: spacing.lg },
   overlay: {
     position: 'absolute',

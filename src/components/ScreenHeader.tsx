@@ -74,7 +74,12 @@ export function BarHeader({
       />
       <View style={styles.barTitle}>
         {!!title && (
-          <AppText role="heading" variant="heading" numberOfLines={1}>
+          <AppText
+            role="heading"
+            variant="heading"
+            numberOfLines={1}
+            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+          >
             {title}
           </AppText>
         )}

@@ -1,11 +1,12 @@
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { radius, shadows, sizes, spacing } from '../theme/metrics';
+import { useIsStackedLayout } from '../theme/useLayout';
 import { createStyleHook } from '../theme/usePalette';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { Touchable } from './Touchable';
 import { useAnnouncement } from './useAnnouncement';
-import { useTranslation } from 'react-i18next';
 
 interface SnackbarProps {
   message: string;
@@ -13,9 +14,15 @@ interface SnackbarProps {
   onDismiss: () => void;
 }
 
+const MAX_INLINE_MESSAGE_LENGTH = 64;
+
 export function Snackbar({ message, actions = [], onDismiss }: SnackbarProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isStacked = useIsStackedLayout();
+  const hasOwnLine =
+    actions.length > 0 &&
+    (isStacked || message.length > MAX_INLINE_MESSAGE_LENGTH);
   useAnnouncement(message);
   return (
     <View style={styles.bar}>
@@ -23,7 +30,7 @@ export function Snackbar({ message, actions = [], onDismiss }: SnackbarProps) {
         role="status"
         variant="secondary"
         color="inverseOnSurface"
-        style={styles.message}
+        style={[styles.message, hasOwnLine && styles.fullWidthMessage]}
       >
         {message}
       </AppText>
@@ -64,6 +71,11 @@ const useStyles = createStyleHook(colors => ({
     boxShadow: shadows.floating,
   },
   message: { flexGrow: 1, flexBasis: 160, paddingVertical: 15 },
+  fullWidthMessage: {
+    flexBasis: '100%',
+    paddingRight: spacing.lg,
+    paddingBottom: 0,
+  },
   actions: { flexDirection: 'row', alignItems: 'center' },
   action: {
     minHeight: sizes.touchTarget,

@@ -4,9 +4,10 @@ import {
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import { useState } from 'react';
+import { TaskActionsProvider } from '../components/task/TaskActionsProvider';
+import { LaunchScreen } from '../screens/welcome/LaunchScreen';
 import { useAppSelector } from '../store/hooks';
 import { selectPhase } from '../store/sessionSlice';
-import { LaunchScreen } from '../screens/welcome/LaunchScreen';
 import { useIsDark, usePalette } from '../theme/usePalette';
 import { RootStack } from './RootStack';
 import type { RootStackParamList } from './types';
@@ -40,7 +41,9 @@ export function RootNavigator() {
       onReady={updateIsHomeMounted}
       onStateChange={updateIsHomeMounted}
     >
-      <RootStack phase={phase} />
+      <TaskActionsProvider>
+        <RootStack phase={phase} />
+      </TaskActionsProvider>
     </NavigationContainer>
   );
 }

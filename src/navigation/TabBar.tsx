@@ -35,7 +35,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
                   target: route.key,
                   canPreventDefault: true,
                 });
-                navigation.navigate(name, route.params);
+                if (!isSelected) navigation.navigate(name);
               }}
               style={styles.tab}
             >

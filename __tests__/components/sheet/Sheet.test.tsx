@@ -1,19 +1,23 @@
 import { render, screen } from '@testing-library/react-native';
+import { I18nextProvider } from 'react-i18next';
 import { Sheet } from '../../../src/components/sheet/Sheet';
 import { SheetLockProvider } from '../../../src/components/sheet/SheetLock';
+import { i18n } from '../../../src/i18n';
 
 function Sheets({ openTitle }: { openTitle: string }) {
   return (
-    <SheetLockProvider>
-      {['First', 'Second'].map(title => (
-        <Sheet
-          key={title}
-          isOpen={title === openTitle}
-          title={title}
-          onClose={() => {}}
-        />
-      ))}
-    </SheetLockProvider>
+    <I18nextProvider i18n={i18n}>
+      <SheetLockProvider>
+        {['First', 'Second'].map(title => (
+          <Sheet
+            key={title}
+            isOpen={title === openTitle}
+            title={title}
+            onClose={() => {}}
+          />
+        ))}
+      </SheetLockProvider>
+    </I18nextProvider>
   );
 }
 

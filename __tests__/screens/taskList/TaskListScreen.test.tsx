@@ -172,6 +172,18 @@ describe('the action sheet', () => {
     expect(shareSheet.shareText).toHaveBeenCalledWith('Home.md');
   });
 
+  test('opens the link of a task', async () => {
+    const url = 'https://example.com/a';
+    const { linkOpener } = await openTaskList(
+      `- [ ] [Read](${url}) 📅 ${TODAY}`,
+    );
+    await pressButton(/^Read/);
+
+    await pressButton(/^Open link/);
+
+    expect(linkOpener.openUrl).toHaveBeenCalledWith(url);
+  });
+
   test('shares the note path', async () => {
     const { shareSheet } = await openActionSheet();
 

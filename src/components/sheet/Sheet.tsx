@@ -6,6 +6,7 @@ import { durations } from '../../theme/metrics';
 import { usePalette } from '../../theme/usePalette';
 import { SheetLockProvider, useSheetLock } from './SheetLock';
 import { SheetPanel, type SheetPanelProps } from './SheetPanel';
+import { useCloseOnNavigation } from './useCloseOnNavigation';
 
 export interface SheetProps extends SheetPanelProps {
   isOpen: boolean;
@@ -26,6 +27,7 @@ export function Sheet({ isOpen, onHidden, ...panelProps }: SheetProps) {
   const { width, height } = useWindowDimensions();
   const isMotionReduced = useReducedMotion();
   const lock = useSheetLock();
+  useCloseOnNavigation(isOpen, panelProps.onClose);
   return (
     <Modal
       isVisible={isOpen && lock.isAvailable}

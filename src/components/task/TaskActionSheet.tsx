@@ -9,6 +9,7 @@ import { ListCard } from '../ListCard';
 import { ListRow } from '../ListRow';
 import { DateSheet } from '../sheet/DateSheet';
 import { Sheet } from '../sheet/Sheet';
+import { OpenLinkRow } from './OpenLinkRow';
 import { RescheduleButtons } from './RescheduleButtons';
 import { TaskSummary } from './TaskSummary';
 
@@ -91,6 +92,9 @@ export function TaskActionSheet({
                 );
               }}
             />
+            {task.link !== null && (
+              <OpenLinkRow url={task.link} onPress={onClose} />
+            )}
             <ListRow
               icon="share"
               label={t('tasks.actions.sharePath')}

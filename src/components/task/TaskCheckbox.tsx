@@ -1,4 +1,4 @@
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   withTiming,
@@ -7,6 +7,7 @@ import { isTaskOpen } from '../../core/tasks/taskDate';
 import type { Priority, TaskStatus } from '../../core/tasks/types';
 import { getPriorityTone } from '../../i18n/taskLabels';
 import { durations, sizes, spacing } from '../../theme/metrics';
+import { typography } from '../../theme/typography';
 import { Touchable } from '../Touchable';
 import { TaskCircle } from './TaskCircle';
 
@@ -15,8 +16,10 @@ interface TaskCheckboxProps {
   status: TaskStatus;
   priority: Priority;
   onPress: () => void;
-  style?: StyleProp<ViewStyle>;
 }
+
+/** Above and below a row's text: one line makes a full touch target. */
+export const ROW_PADDING = (sizes.touchTarget - typography.body.lineHeight) / 2;
 
 /** The touch target extends to the left edge of the enclosing card. */
 export function TaskCheckbox({
@@ -24,8 +27,9 @@ export function TaskCheckbox({
   status,
   priority,
   onPress,
-  style,
 }: TaskCheckboxProps) {
+  const { fontScale } = useWindowDimensions();
+  const firstLineOffset = (typography.body.lineHeight * (fontScale - 1)) / 2;
   const isFinished = !isTaskOpen({ status });
   const tone = getPriorityTone(priority);
   const fillStyle = useAnimatedStyle(() => ({
@@ -39,7 +43,7 @@ export function TaskCheckbox({
       aria-checked={isFinished}
       aria-label={label}
       onPress={onPress}
-      style={[styles.checkbox, style]}
+      style={[styles.checkbox, { paddingTop: ROW_PADDING + firstLineOffset }]}
     >
       <View>
         <TaskCircle
@@ -60,7 +64,6 @@ const styles = StyleSheet.create({
     minHeight: sizes.touchTarget,
     marginLeft: -spacing.lg,
     paddingLeft: spacing.lg,
-    paddingTop: 13,
     alignItems: 'flex-start',
   },
 });

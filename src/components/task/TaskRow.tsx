@@ -12,7 +12,7 @@ import {
 } from '../../i18n/taskLabels';
 import { useAppSelector } from '../../store/hooks';
 import { selectToday } from '../../store/sessionSlice';
-import { sizes, spacing } from '../../theme/metrics';
+import { spacing } from '../../theme/metrics';
 import { useIsStackedLayout } from '../../theme/useLayout';
 import { usePalette } from '../../theme/usePalette';
 import { AppText } from '../AppText';
@@ -23,7 +23,7 @@ import {
   useTaskActions,
   type PendingChange,
 } from './TaskActionsContext';
-import { TaskCheckbox } from './TaskCheckbox';
+import { ROW_PADDING, TaskCheckbox } from './TaskCheckbox';
 import { TaskDetails } from './TaskDetails';
 
 interface TaskRowProps {
@@ -105,7 +105,7 @@ const TaskRowContent = memo(function TaskRowContent({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
-  body: { flex: 1, gap: 2, minHeight: sizes.touchTarget, paddingVertical: 13 },
+  body: { flex: 1, gap: 2, paddingVertical: ROW_PADDING },
   summary: { alignItems: 'flex-start', columnGap: spacing.sm, rowGap: 2 },
   summaryRow: { flexDirection: 'row' },
   text: { flexGrow: 1, flexShrink: 1, maxWidth: '100%' },

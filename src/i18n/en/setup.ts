@@ -5,6 +5,7 @@ export const setup = {
     no_directory_chosen: 'No folder chosen',
     access_lost:
       'Checkline can no longer open your vault folder. Choose it again to carry on.',
+    samples: { rent: 'Pay rent', stamps: 'Buy stamps', plants: 'Water plants' },
     features: {
       complete: {
         title: 'One tap to finish',

@@ -10,6 +10,7 @@ export const tasks = {
     next_week: 'Next week',
     pickDate: 'Pick a date',
     openNote: 'Open note',
+    openLink: 'Open link',
     sharePath: 'Share note path',
     cancel: 'Cancel task',
     reopen: 'Reopen task',
@@ -23,6 +24,7 @@ export const tasks = {
       'Completed “{{text}}”. Its repeat rule can’t be read, so no next task was added.',
   },
   refresh: 'Refresh',
+  linkNotOpened: 'No app on this device opens that link.',
   sharePath: 'Share path',
   scan: {
     started: 'Reading your notes…',

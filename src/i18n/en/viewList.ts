@@ -9,6 +9,7 @@ export const viewList = {
     editHint: 'Opens the view editor',
     showAll: 'Show all {{count}}',
     showAllLabel: 'Show all {{count}} in {{name}}',
+    waiting: 'Waiting for your notes',
     noTasks: 'Nothing to do here',
     options: 'Options for {{name}}',
   },
@@ -33,7 +34,7 @@ export const viewList = {
     action: 'Fix',
     title: 'Restore your last good settings?',
     message:
-      '{{cause}}\n\nRestoring replaces that file with the views and settings that you see now. You can also correct the file yourself and pull down to refresh.',
+      '{{cause}}\n\nRestoring replaces that file with the views and settings that you see now. You can also correct the file yourself.',
     restore: 'Restore settings',
     keep: 'Leave the file as it is',
   },

@@ -86,8 +86,9 @@ export function ViewCard({
             color={queryError ? 'error' : 'onSurfaceVariant'}
             style={styles.status}
           >
-            {queryError && formatQueryError(queryError)}
-            {matches && t('viewList.card.noTasks')}
+            {queryError
+              ? formatQueryError(queryError)
+              : t(`viewList.card.${matches ? 'noTasks' : 'waiting'}`)}
           </AppText>
         )}
         <IconButton

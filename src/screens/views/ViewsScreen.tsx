@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { FloatingButton } from '../../components/FloatingButton';
 import { IconButton } from '../../components/IconButton';
 import { ListCard } from '../../components/ListCard';
@@ -8,13 +7,11 @@ import { ListRow } from '../../components/ListRow';
 import { ScanStatus } from '../../components/ScanStatus';
 import { Screen } from '../../components/Screen';
 import { TitleHeader } from '../../components/ScreenHeader';
-import { useScrollProps } from '../../components/useScrollProps';
 import { useVaultRefreshControl } from '../../components/useVaultRefreshControl';
 import { formatLongDate } from '../../i18n/dateLabels';
 import { useAppSelector } from '../../store/hooks';
 import { selectToday } from '../../store/sessionSlice';
 import { selectViews } from '../../store/settingsSlice';
-import { spacing } from '../../theme/metrics';
 import { NoViews } from './NoViews';
 import { NoteProblemsBanner } from './NoteProblemsBanner';
 import { AutoScrollView } from './reorder/AutoScrollView';
@@ -26,7 +23,6 @@ export function ViewsScreen() {
   const navigation = useNavigation();
   const today = useAppSelector(selectToday);
   const hasViews = useAppSelector(state => selectViews(state).length > 0);
-  const { contentContainerStyle } = useScrollProps();
   const refreshControl = useVaultRefreshControl();
   const newViewAction = {
     icon: 'add',
@@ -58,10 +54,7 @@ export function ViewsScreen() {
         />
       }
     >
-      <AutoScrollView
-        refreshControl={refreshControl}
-        contentContainerStyle={[contentContainerStyle, styles.content]}
-      >
+      <AutoScrollView refreshControl={refreshControl}>
         <SettingsProblemBanner />
         <NoteProblemsBanner />
         <ScanStatus />
@@ -78,5 +71,3 @@ export function ViewsScreen() {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ content: { gap: spacing.md } });

@@ -21,9 +21,9 @@ export function WelcomeHero() {
   const context = useAppSelector(selectTaskContext);
   const { today } = context;
   const lines = [
-    `- [ ] ${t('widgets.placeholder.payRent')} ⏫ 📅 ${addDays(today, -1)}`,
-    `- [ ] ${t('widgets.placeholder.bookDentist')} 🔼 📅 ${today}`,
-    `- [/] ${t('widgets.placeholder.waterPlants')} 📅 ${today}`,
+    `- [ ] ${t('setup.welcome.samples.rent')} ⏫ 📅 ${addDays(today, -1)}`,
+    `- [ ] ${t('setup.welcome.samples.stamps')} 🔼 📅 ${today}`,
+    `- [/] ${t('setup.welcome.samples.plants')} 📅 ${today}`,
   ];
   const model = createPreviewModel({
     family: 'medium',

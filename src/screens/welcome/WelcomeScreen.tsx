@@ -13,12 +13,15 @@ import { selectPhase, selectWelcomeNotice } from '../../store/sessionSlice';
 import { chooseVault } from '../../store/sessionThunks';
 import { spacing } from '../../theme/metrics';
 import { COMPACT_MAX_FONT_SCALE } from '../../theme/typography';
+import { useIsWideLayout } from '../../theme/useLayout';
 import { WelcomeHero } from './WelcomeHero';
 
 const FEATURE_ICONS = ['complete', 'notes', 'lock'] as const;
+const WIDE_CONTENT_WIDTH = 420;
 
 export function WelcomeScreen({ navigation }: RootScreenProps<'Welcome'>) {
   const { t } = useTranslation();
+  const isWide = useIsWideLayout();
   const dispatch = useAppDispatch();
   const phase = useAppSelector(selectPhase);
   const notice = useAppSelector(selectWelcomeNotice);
@@ -37,7 +40,7 @@ export function WelcomeScreen({ navigation }: RootScreenProps<'Welcome'>) {
   return (
     <Screen
       footer={
-        <>
+        <View style={[styles.content, isWide && styles.wideFooter]}>
           {notice && !isChoosing && (
             <Banner tone="warning" message={t(`setup.welcome.${notice}`)} />
           )}
@@ -47,36 +50,45 @@ export function WelcomeScreen({ navigation }: RootScreenProps<'Welcome'>) {
             isLoading={isChoosing}
             onPress={() => void openPicker()}
           />
-        </>
+        </View>
       }
     >
-      <View style={styles.brand}>
-        <AppLogo size={32} />
-        <AppText variant="heading">{t('common.appName')}</AppText>
-      </View>
-      <WelcomeHero />
-      <View style={styles.pitch}>
-        <AppText
-          role="heading"
-          variant="title"
-          maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
-        >
-          {t('setup.welcome.title')}
-        </AppText>
-        {FEATURE_ICONS.map(icon => (
-          <FeatureRow
-            key={icon}
-            icon={icon}
-            title={t(`setup.welcome.features.${icon}.title`)}
-            detail={t(`setup.welcome.features.${icon}.detail`)}
-          />
-        ))}
+      <View style={[styles.content, isWide && styles.wideContent]}>
+        <View style={styles.brand}>
+          <AppLogo size={32} />
+          <AppText variant="heading">{t('common.appName')}</AppText>
+        </View>
+        <WelcomeHero />
+        <View style={styles.pitch}>
+          <AppText
+            role="heading"
+            variant="title"
+            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+          >
+            {t('setup.welcome.title')}
+          </AppText>
+          {FEATURE_ICONS.map(icon => (
+            <FeatureRow
+              key={icon}
+              icon={icon}
+              title={t(`setup.welcome.features.${icon}.title`)}
+              detail={t(`setup.welcome.features.${icon}.detail`)}
+            />
+          ))}
+        </View>
       </View>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
+  content: { gap: spacing.md },
+  wideContent: {
+    width: WIDE_CONTENT_WIDTH,
+    alignSelf: 'center',
+    marginVertical: 'auto',
+  },
+  wideFooter: { width: WIDE_CONTENT_WIDTH, alignSelf: 'center' },
   brand: {
     flexDirection: 'row',
     alignItems: 'center',

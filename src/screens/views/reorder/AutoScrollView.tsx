@@ -1,5 +1,6 @@
+import { useScrollToTop } from '@react-navigation/native';
 import { createContext, use, useMemo, type ReactNode } from 'react';
-import type { ScrollViewProps } from 'react-native';
+import { StyleSheet, type ScrollViewProps } from 'react-native';
 import Animated, {
   measure,
   scrollTo,
@@ -9,6 +10,8 @@ import Animated, {
   useSharedValue,
   type SharedValue,
 } from 'react-native-reanimated';
+import { useScrollProps } from '../../../components/useScrollProps';
+import { spacing } from '../../../theme/metrics';
 
 interface AutoScroll {
   scrollOffset: SharedValue<number>;
@@ -27,10 +30,7 @@ export function useAutoScroll(): AutoScroll {
   return autoScroll;
 }
 
-interface AutoScrollViewProps extends Pick<
-  ScrollViewProps,
-  'contentContainerStyle' | 'refreshControl'
-> {
+interface AutoScrollViewProps extends Pick<ScrollViewProps, 'refreshControl'> {
   children: ReactNode;
 }
 
@@ -38,8 +38,13 @@ const EDGE_HEIGHT = 64;
 const POINTS_PER_MILLISECOND = 0.6;
 
 /** While a drag is active, scrolls toward the edge that the pointer is near. */
-export function AutoScrollView({ children, ...props }: AutoScrollViewProps) {
+export function AutoScrollView({
+  children,
+  refreshControl,
+}: AutoScrollViewProps) {
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
+  useScrollToTop(scrollRef);
+  const { contentContainerStyle } = useScrollProps();
   const scrollOffset = useSharedValue(0);
   const pointerY = useSharedValue(0);
   const scrollHandler = useAnimatedScrollHandler(event => {
@@ -62,7 +67,8 @@ export function AutoScrollView({ children, ...props }: AutoScrollViewProps) {
   );
   return (
     <Animated.ScrollView
-      {...props}
+      refreshControl={refreshControl}
+      contentContainerStyle={[contentContainerStyle, styles.content]}
       ref={scrollRef}
       onScroll={scrollHandler}
       scrollEventThrottle={16}
@@ -71,3 +77,5 @@ export function AutoScrollView({ children, ...props }: AutoScrollViewProps) {
     </Animated.ScrollView>
   );
 }
+
+const styles = StyleSheet.create({ content: { gap: spacing.md } });

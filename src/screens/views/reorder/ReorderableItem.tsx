@@ -69,7 +69,11 @@ export function ReorderableItem({
       pointerY.set(event.absoluteY);
     },
     onDeactivate: event => {
-      scheduleOnRN(onDrop, event.canceled ? null : dropIndex.get());
+      const index = event.canceled ? null : dropIndex.get();
+      // After a flick, React may never render `isDragging`, so the effect would not run.
+      const droppedTop = index === null ? top : dropTops[index];
+      position.set(withTiming(droppedTop ?? 0, TIMING));
+      scheduleOnRN(onDrop, index);
       grabOffset.set(null);
       dropIndex.set(null);
     },

@@ -1,0 +1,34 @@
+import { useTranslation } from 'react-i18next';
+import { noticeShown } from '../../store/feedbackSlice';
+import { useAppDispatch } from '../../store/hooks';
+import { ListRow } from '../ListRow';
+import { useServices } from '../ServicesContext';
+
+interface OpenLinkRowProps {
+  url: string;
+  onPress: () => void;
+}
+
+/** Shows the URL, because the task's text shows only the link's label. */
+export function OpenLinkRow({ url, onPress }: OpenLinkRowProps) {
+  const { t } = useTranslation();
+  const { linkOpener } = useServices();
+  const dispatch = useAppDispatch();
+
+  async function openLink() {
+    onPress();
+    if (!(await linkOpener.openUrl(url))) {
+      dispatch(noticeShown({ message: t('tasks.linkNotOpened') }));
+    }
+  }
+
+  return (
+    <ListRow
+      icon="link"
+      label={t('tasks.actions.openLink')}
+      value={url}
+      trailingIcon="external"
+      onPress={() => void openLink()}
+    />
+  );
+}

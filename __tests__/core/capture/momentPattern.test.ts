@@ -8,6 +8,7 @@ const SUNDAY = new Date(2027, 0, 3, 14, 5, 9);
 test.each([
   ['YYYY-MM-DD', '2027-01-03'],
   ['YY.M.D', '27.1.3'],
+  ['yyyy-MM-DD', '2027-01-03'],
   ['YYYY/MMMM/Do MMM dddd', '2027/January/3rd Jan Sunday'],
   ['ddd dd d E', 'Sun Su 0 7'],
   ['gggg-[W]ww', '2027-W02'],
@@ -23,6 +24,7 @@ test.each([
 
 test.each([
   ['DD.MM.YYYY', '03.01.2027'],
+  ['yyyyMMDD', '20270103'],
   ['MMM Do, YY', 'jan 3rd, 27'],
   ['dddd D MMMM YYYY', 'Sunday 3 January 2027'],
   ['[Log (a)] YYYYMMDD [W]ww', 'Log (a) 20270103 W02'],

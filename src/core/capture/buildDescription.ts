@@ -37,12 +37,18 @@ function findSpecialRanges(
   tokens: readonly CaptureToken[],
 ): SpecialRange[] {
   const literalWords = getLiteralWords(draft);
-  const withRole = (ranges: readonly TextRange[], role: SpecialRange['role']) =>
+  const assignRole = (
+    ranges: readonly TextRange[],
+    role: SpecialRange['role'],
+  ) =>
     ranges.map(({ startIndex, endIndex }) => ({ startIndex, endIndex, role }));
   return [
-    ...withRole(findInlineSpans(maskRanges(draft.text, literalWords)), 'span'),
-    ...withRole(literalWords, 'literal'),
-    ...withRole(
+    ...assignRole(
+      findInlineSpans(maskRanges(draft.text, literalWords)),
+      'span',
+    ),
+    ...assignRole(literalWords, 'literal'),
+    ...assignRole(
       tokens.filter(token => token.kind !== 'tag'),
       'field',
     ),

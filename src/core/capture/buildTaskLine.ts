@@ -36,6 +36,7 @@ export function buildTaskLine(
     ['created', needsCreatedDate ? today : null],
     ['due', capture.due ?? firstDate],
   ];
+  // As a whole word, so that a shared title or "#tasks" does not stand in for it.
   const hasFilter = ` ${description} `.includes(` ${globalFilter} `);
   return [
     '- [ ]',

@@ -16,7 +16,7 @@ const THEMATIC_BREAK_PATTERN = /^ {0,3}([-*_])(?: *\1){2,}\s*$/;
 const DEFAULT_HEADING_MARKER = '##';
 
 /** A line, or all the lines of a heading, fence, comment or the front matter. */
-interface Element {
+interface NoteElement {
   kind: 'list' | 'rule' | 'heading' | 'front_matter' | 'other';
   endLineIndex: number;
   heading?: HeadingBlock;
@@ -24,18 +24,18 @@ interface Element {
   missingDelimiter?: string | null;
 }
 
-function getLineKind(line: string, isAfterList: boolean): Element['kind'] {
+function getLineKind(line: string, isAfterList: boolean): NoteElement['kind'] {
   if (THEMATIC_BREAK_PATTERN.test(line)) return 'rule';
   const isContinuation = isAfterList && /^\s/.test(line);
   return isContinuation || LIST_ITEM_PATTERN.test(line) ? 'list' : 'other';
 }
 
 /** Blank lines are left out. */
-function findElements(lines: readonly string[]): Element[] {
+function findElements(lines: readonly string[]): NoteElement[] {
   const blocksByLineIndex = new Map(
     scanBlocks(lines).map(block => [block.lineIndex, block]),
   );
-  const elements: Element[] = [];
+  const elements: NoteElement[] = [];
   for (let index = 0; index < lines.length;) {
     const line = lines[index] ?? '';
     const block = blocksByLineIndex.get(index);
@@ -75,7 +75,7 @@ function createHeadingKey(heading: string): string {
 }
 
 /** The end of the section's first list, else of its text above a closing rule. */
-function findSectionAnchor(elements: Element[], headingIndex: number) {
+function findSectionAnchor(elements: NoteElement[], headingIndex: number) {
   let anchor = elements[headingIndex];
   for (const element of elements.slice(headingIndex + 1)) {
     if (element.kind === 'heading') break;
@@ -86,7 +86,7 @@ function findSectionAnchor(elements: Element[], headingIndex: number) {
   return anchor;
 }
 
-function findHeadingIndex(elements: Element[], headings: string[]): number {
+function findHeadingIndex(elements: NoteElement[], headings: string[]): number {
   const keys = headings.map(createHeadingKey);
   return elements.findIndex(
     ({ heading }) => heading && keys.includes(createHeadingKey(heading.text)),
@@ -96,9 +96,9 @@ function findHeadingIndex(elements: Element[], headings: string[]): number {
 /** A blank line separates `newLines` from an `anchor` that is not of `adjacentKinds`. */
 function insertBelow(
   note: NoteLines,
-  anchor: Element | undefined,
+  anchor: NoteElement | undefined,
   newLines: string[],
-  adjacentKinds: Element['kind'][],
+  adjacentKinds: NoteElement['kind'][],
 ): string {
   const contentLineCount = note.lines.length - (note.lines.at(-1) ? 0 : 1);
   const lineIndex = Math.min(anchor?.endLineIndex ?? 0, contentLineCount);
@@ -123,7 +123,11 @@ export function insertTaskLine(
   const note = splitNoteLines(content);
   const elements = findElements(note.lines);
   const { marker, text } = splitHeading(heading ?? '');
-  const adjacentKinds: Element['kind'][] = ['front_matter', 'heading', 'list'];
+  const adjacentKinds: NoteElement['kind'][] = [
+    'front_matter',
+    'heading',
+    'list',
+  ];
   if (text === '') {
     return insertBelow(note, elements.at(-1), [taskLine], adjacentKinds);
   }

@@ -34,17 +34,17 @@ export function formatMomentPattern(pattern: string, date: Date): string {
 
 /** For a token's name, the text that it formats. The first matching row counts. */
 const TOKEN_TEXT_PATTERNS: [RegExp, RegExp][] = [
-  [/^(Y|YYYY|gggg|GGGG)$/, /^\d{4}/],
+  [/^(Y|YYYY|y+|gggg|GGGG)$/, /^\d{4}/],
   [/^MMMM$/, new RegExp(`^(${MONTH_NAMES.join('|')})`, 'i')],
   [/^dddd$/, /^[a-z]{3,6}day/],
   [/^(MMM|ddd)$/, /^[a-z]{3}/],
-  [/^(dd|a|A)$/, /^[a-z]{2}/],
+  [/^(dd|a|A|N)$/, /^[a-z]{2}/],
   [/o$/, /^\d+[a-z]{2}/],
   [/^DDD/, /^\d{1,3}/],
   [/^[deEQ]$/, /^\d/],
 ];
 const DEFAULT_TEXT_PATTERN = /^\d\d?/;
-const DATE_TOKEN_PATTERN = /^(Y+|M+o?|DD?|Do)$/;
+const DATE_TOKEN_PATTERN = /^(Y+|y+|M+o?|DD?|Do)$/;
 
 /** The text of the year, month and day tokens, keyed by `Y`, `M` and `D`. */
 function readDateTexts(pattern: string, text: string): Record<string, string> {
@@ -62,7 +62,7 @@ function readDateTexts(pattern: string, text: string): Record<string, string> {
     const tokenText = textPattern.exec(text.slice(index))?.[0];
     if (tokenText === undefined) return {};
     if (DATE_TOKEN_PATTERN.test(token))
-      textsByUnit[token.charAt(0)] = tokenText;
+      textsByUnit[token.charAt(0).toUpperCase()] = tokenText;
     index += tokenText.length;
   }
   return textsByUnit;

@@ -58,6 +58,11 @@ export const FORMATTERS: Record<string, Formatter> = {
   ...createNumberFormatters('w', getWeek),
   ...createNumberFormatters('W', getISOWeek),
   Y: date => date.getFullYear(),
+  // The year of the era, which is never shortened.
+  y: date => date.getFullYear(),
+  yy: date => date.getFullYear(),
+  yyyy: date => date.getFullYear(),
+  N: () => 'AD',
   Q: getQuarter,
   Qo: date => formatOrdinal(getQuarter(date)),
   MMM: date => getMonthName(date).slice(0, 3),

@@ -20,13 +20,17 @@ export function findTagSuggestions(
   );
   if (!word?.text.startsWith('#')) return null;
 
-  const typedName = word.text.slice(1).normalize('NFC').toLowerCase();
+  // Normalizing each tag instead would cross into native code on Hermes.
+  const typedName = word.text.slice(1).toLowerCase();
+  const typedForms = [typedName.normalize('NFC'), typedName.normalize('NFD')];
   const prefixMatches: string[] = [];
   const otherMatches: string[] = [];
   for (const tag of vaultTags) {
-    const matchIndex = tag.normalize('NFC').toLowerCase().indexOf(typedName, 1);
-    if (matchIndex === -1 || tag === word.text) continue;
-    (matchIndex === 1 ? prefixMatches : otherMatches).push(tag);
+    if (tag === word.text) continue;
+    const name = tag.slice(1).toLowerCase();
+    if (typedForms.some(form => name.startsWith(form))) prefixMatches.push(tag);
+    else if (typedForms.some(form => name.includes(form)))
+      otherMatches.push(tag);
   }
   const tags = [...prefixMatches, ...otherMatches].slice(
     0,

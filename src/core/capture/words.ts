@@ -1,3 +1,4 @@
+import { maskSpans } from '../markdown/inlineSpans';
 import type { TextRange } from './types';
 
 export interface Word extends TextRange {
@@ -28,13 +29,7 @@ export function isOverlapping(first: TextRange, second: TextRange): boolean {
  * or field contains, and keeps every index.
  */
 export function maskRanges(text: string, ranges: readonly TextRange[]): string {
-  let maskedText = '';
-  for (const { startIndex, endIndex } of ranges) {
-    maskedText +=
-      text.slice(maskedText.length, startIndex) +
-      '"'.repeat(endIndex - startIndex);
-  }
-  return maskedText + text.slice(maskedText.length);
+  return maskSpans(text, ranges, '"');
 }
 
 /** Cuts out the ordered `ranges`. Punctuation after one joins the word before it. */
@@ -56,7 +51,8 @@ export function joinWords(left: string, right: string): string {
   const punctuation = /^[,.!?:;]+(?!\S)/.exec(right)?.[0] ?? '';
   const words = right.slice(punctuation.length).trim();
   if (left === '') return words;
+  const isPunctuated = /[,.!?:;]/.test(left.slice(-1));
   // A semicolon would become part of a tag.
-  const mark = /[,.!?:;]$/.test(left) ? '' : punctuation.replaceAll(';', ',');
+  const mark = isPunctuated ? '' : punctuation.replaceAll(';', ',');
   return `${left}${mark} ${words}`.trimEnd();
 }

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { truncateTitle } from '../../components/task/truncateTitle';
 import { EMPTY_DRAFT } from '../../core/capture/draft';
@@ -14,6 +15,7 @@ import { draftChanged, draftSwitched } from '../../store/captureSlice';
 import { saveCapture } from '../../store/captureThunks';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { includeDirectory } from '../../store/settingsThunks';
+import { radius, shadows } from '../../theme/metrics';
 import { useCaptureRoute } from './useSharedItem';
 
 export function LinkNoticeBanner() {
@@ -52,6 +54,7 @@ export function ProblemBanner() {
   );
 }
 
+/** Floats above the keyboard, so that it is seen wherever the screen is scrolled. */
 export function SaveErrorBanner() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
@@ -60,16 +63,20 @@ export function SaveErrorBanner() {
   const missingDirectory =
     error.code === 'directory_not_found' ? error.path : undefined;
   return (
-    <Banner
-      tone="error"
-      message={error.message}
-      action={{
-        label: t(
-          missingDirectory ? 'capture.notices.createDirectory' : 'common.retry',
-        ),
-        onPress: () => void dispatch(saveCapture({ missingDirectory })),
-      }}
-    />
+    <View style={styles.floating}>
+      <Banner
+        tone="error"
+        message={error.message}
+        action={{
+          label: t(
+            missingDirectory
+              ? 'capture.notices.createDirectory'
+              : 'common.retry',
+          ),
+          onPress: () => void dispatch(saveCapture({ missingDirectory })),
+        }}
+      />
+    </View>
   );
 }
 
@@ -112,3 +119,7 @@ export function HeldDraftBanner() {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  floating: { borderRadius: radius.tile, boxShadow: shadows.floating },
+});

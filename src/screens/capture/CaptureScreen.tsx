@@ -42,8 +42,8 @@ export function CaptureScreen() {
       <ProblemBanner />
       <SectionLabel>{t('capture.preview.title')}</SectionLabel>
       <PreviewCard />
-      <SaveButton />
       <ScopeBanner />
+      <SaveButton />
       <HeldDraftBanner />
       <JustAddedList />
     </Screen>

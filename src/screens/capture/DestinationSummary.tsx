@@ -6,6 +6,7 @@ import { IconTile } from '../../components/IconTile';
 import type { CaptureDestination } from '../../core/capture/types';
 import { formatDestinationDetail } from '../../i18n/captureLabels';
 import { spacing } from '../../theme/metrics';
+import { useIsNarrowLayout } from './useIsNarrowLayout';
 
 interface DestinationSummaryProps {
   /** `null` if the settings name no valid note. */
@@ -18,12 +19,12 @@ export function DestinationSummary({
   action,
 }: DestinationSummaryProps) {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowLayout();
   return (
     <View style={styles.row}>
-      {destination ? (
+      {!destination && <IconTile icon="warning" tone="warning" />}
+      {destination && !isNarrow && (
         <IconTile icon={destination.dailyDate ? 'dailyNote' : 'inbox'} />
-      ) : (
-        <IconTile icon="warning" tone="warning" />
       )}
       <View style={styles.labels}>
         <AppText variant="bodyStrong">

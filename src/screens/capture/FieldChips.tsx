@@ -7,6 +7,7 @@ import { getCaptureChips, type CaptureChip } from '../../i18n/captureLabels';
 import { useAppSelector } from '../../store/hooks';
 import { selectToday } from '../../store/sessionSlice';
 import { TOKEN_STYLES } from './tokenStyles';
+import { useIsNarrowLayout } from './useIsNarrowLayout';
 
 export interface PickerTarget {
   kind: TokenKind;
@@ -32,6 +33,8 @@ export function FieldChips({
 }: FieldChipsProps) {
   const { t } = useTranslation();
   const chips = getCaptureChips(preview, useAppSelector(selectToday));
+  // As many labels as fit in one row.
+  const labelledKinds = TOKEN_KINDS.slice(0, useIsNarrowLayout() ? 2 : 3);
 
   function renderChip({ kind, label }: CaptureChip) {
     const token = preview.tokens.find(
@@ -63,7 +66,7 @@ export function FieldChips({
 
   function renderUnsetChip(kind: TokenKind) {
     const name = t(`capture.chips.${kind}`);
-    const hasLabel = chips.length === 0 && kind !== 'repeat';
+    const hasLabel = chips.length === 0 && labelledKinds.includes(kind);
     return (
       <Chip
         key={kind}

@@ -14,7 +14,7 @@ export interface ParsedCapture {
   tokens: CaptureToken[];
 }
 
-export function findToken<Kind extends TokenKind>(
+function findToken<Kind extends TokenKind>(
   tokens: readonly CaptureToken[],
   kind: Kind,
 ) {

@@ -184,6 +184,15 @@ describe('the action sheet', () => {
     expect(linkOpener.openUrl).toHaveBeenCalledWith(url);
   });
 
+  test('does not offer a link that runs a command of another app', async () => {
+    await openTaskList(`- [ ] [Read](shortcuts://run-shortcut) 📅 ${TODAY}`);
+
+    await pressButton(/^Read/);
+
+    await screen.findByRole('button', { name: 'Open note' });
+    expect(screen.queryByText('Open link')).toBeNull();
+  });
+
   test('shares the note path', async () => {
     const { shareSheet } = await openActionSheet();
 

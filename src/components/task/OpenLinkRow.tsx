@@ -9,6 +9,13 @@ interface OpenLinkRowProps {
   onPress: () => void;
 }
 
+/** A note can hold any URL, including one that runs a script or another app's command. */
+const SAFE_URL_PATTERN = /^(https?|mailto|message):/i;
+
+export function isSafeUrl(url: string | null): url is string {
+  return url !== null && SAFE_URL_PATTERN.test(url);
+}
+
 /** Shows the URL, because the task's text shows only the link's label. */
 export function OpenLinkRow({ url, onPress }: OpenLinkRowProps) {
   const { t } = useTranslation();

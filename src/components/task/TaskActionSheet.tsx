@@ -9,7 +9,7 @@ import { ListCard } from '../ListCard';
 import { ListRow } from '../ListRow';
 import { DateSheet } from '../sheet/DateSheet';
 import { Sheet } from '../sheet/Sheet';
-import { OpenLinkRow } from './OpenLinkRow';
+import { isSafeUrl, OpenLinkRow } from './OpenLinkRow';
 import { RescheduleButtons } from './RescheduleButtons';
 import { TaskSummary } from './TaskSummary';
 
@@ -92,7 +92,7 @@ export function TaskActionSheet({
                 );
               }}
             />
-            {task.link !== null && (
+            {isSafeUrl(task.link) && (
               <OpenLinkRow url={task.link} onPress={onClose} />
             )}
             <ListRow

@@ -14,17 +14,6 @@
         android:name="android.permission.FOREGROUND_SERVICE"
         tools:node="remove" />
 
-    <queries>
-        <intent>
-            <action android:name="android.intent.action.VIEW" />
-            <data android:scheme="obsidian" />
-        </intent>
-        <intent>
-            <action android:name="android.intent.action.VIEW" />
-            <data android:scheme="https" />
-        </intent>
-    </queries>
-
     <application
         android:name=".MainApplication"
         android:allowBackup="false"

@@ -8,5 +8,7 @@ export type WidgetVaultAccess = VaultAccess | { status: 'delegated' };
 export interface WidgetEnvironment {
   appGroupStore: AppGroupStore;
   clock: Clock;
+  /** For a platform on which listing a large vault takes longer than the default. */
+  scanTimeoutMs?: number;
   getVaultAccess(): Promise<WidgetVaultAccess>;
 }

@@ -35,10 +35,10 @@ export async function isScanDue({
  * that reaches the timeout keeps its progress for the next one.
  */
 export async function scanVault(
-  { appGroupStore, clock }: WidgetEnvironment,
+  { appGroupStore, clock, scanTimeoutMs = SCAN_TIMEOUT_MS }: WidgetEnvironment,
   vault: Vault,
 ): Promise<void> {
-  const deadline = clock.getTime() + SCAN_TIMEOUT_MS;
+  const deadline = clock.getTime() + scanTimeoutMs;
   const environment = { vault, appGroupStore, clock };
   const config = await refreshConfig(environment);
   if (config === null) return;

@@ -2,6 +2,7 @@
 process.env.TZ = 'America/New_York';
 
 const TRANSFORMED_PACKAGES = [
+  '@lucide',
   '@react-native',
   '@react-navigation',
   '@reduxjs',

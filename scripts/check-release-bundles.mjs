@@ -27,7 +27,8 @@ for (const platform of ['ios', 'android']) {
     { stdio: 'inherit' },
   );
 
-  const { sources } = JSON.parse(readFileSync(sourceMapPath, 'utf8'));
+  const { sections } = JSON.parse(readFileSync(sourceMapPath, 'utf8'));
+  const sources = sections.flatMap(section => section.map.sources);
   const sourcePaths = sources.map(source => relative('.', resolve(source)));
   assert.ok(
     sourcePaths.includes('App.tsx'),

@@ -13,7 +13,9 @@ function InlineContent({ model }: { model: LockScreenModel }) {
   const Glyph = ICONS[model.icon ?? 'complete'];
   return (
     <View style={styles.line}>
-      <Glyph size={15} color={FOREGROUND} />
+      <View>
+        <Glyph size={15} color={FOREGROUND} />
+      </View>
       <WidgetText size={14} font="semibold" style={styles.text}>
         {model.inlineText}
       </WidgetText>

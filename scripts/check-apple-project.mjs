@@ -6,7 +6,7 @@ import { parse } from '@bacons/xcode/json';
 
 const IOS_DIRECTORY = path.resolve(import.meta.dirname, '../ios');
 const TARGET_DIRECTORIES = {
-  Checkline: ['Checkline'],
+  Checkline: ['Checkline', 'Shared'],
   ChecklineWidgets: ['ChecklineWidgets', 'Shared'],
   ChecklineShare: ['ChecklineShare'],
   ChecklineMenuBar: ['ChecklineMenuBar'],

@@ -1,6 +1,6 @@
-import type { ReactElement } from 'react';
-import { buildWidgetTree } from 'react-native-android-widget/src/api/build-widget-tree';
+import { NativeModules } from 'react-native';
 import { createWidgetController } from '../src/platform/android/createWidgetController';
+import { widgetHost } from '../src/platform/android/widgetHost';
 import type { WidgetInstance } from '../src/platform/android/widgetRequest';
 import { createTemplateView } from '../src/i18n/viewLabels';
 import type { VaultAccess } from '../src/vault/VaultFs';
@@ -18,13 +18,26 @@ interface WidgetNode {
   children?: WidgetNode[];
 }
 
+type WidgetTrees = Record<'light' | 'dark', WidgetNode>;
+
+// The library binds to its native module on import, and only on Android.
+jest.mock('react-native-android-widget', () => {
+  const { NativeModules: modules, Platform } =
+    jest.requireActual('react-native');
+  Object.assign(modules, { AndroidWidget: {}, WidgetSchedulerAndroid: {} });
+  const platform = jest.replaceProperty(Platform, 'OS', 'android');
+  const library = jest.requireActual('react-native-android-widget');
+  platform.restore();
+  return library;
+});
+
 export const MEDIUM_WIDGET = { widgetId: 1, width: 364, height: 170 };
 
 function flattenTree(node: WidgetNode): WidgetNode[] {
   return [node, ...(node.children ?? []).flatMap(flattenTree)];
 }
 
-/** A launcher that holds the trees which the library would send to Java. */
+/** A launcher that holds the trees which the library sends to Java. */
 export async function createAndroidLauncher(
   files: Record<string, string>,
   {
@@ -48,19 +61,15 @@ export async function createAndroidLauncher(
       vault,
     })),
   };
-  const treesById = new Map<number, { light: WidgetNode; dark: WidgetNode }>();
+  const treesById = new Map<number, WidgetTrees>();
+  Object.assign(NativeModules.AndroidWidget, {
+    getWidgetInfo: async () => widgets,
+    drawWidgetById: (trees: WidgetTrees, _name: string, widgetId: number) =>
+      treesById.set(widgetId, trees),
+  });
   const host = {
-    listWidgets: async () => widgets,
-    drawWidget: jest.fn(async (widgetId: number, representation: object) => {
-      const { light, dark } = representation as Record<
-        'light' | 'dark',
-        ReactElement
-      >;
-      treesById.set(widgetId, {
-        light: buildWidgetTree(light) as WidgetNode,
-        dark: buildWidgetTree(dark) as WidgetNode,
-      });
-    }),
+    listWidgets: widgetHost.listWidgets,
+    drawWidget: jest.fn(widgetHost.drawWidget),
     scheduleUpdate: jest.fn(),
     showMessage: jest.fn(),
   };

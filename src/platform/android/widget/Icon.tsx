@@ -1,19 +1,20 @@
-import { __iconData as calendarArrowUp } from 'lucide-react-native/icons/calendar-arrow-up';
-import { __iconData as checkCheck } from 'lucide-react-native/icons/check-check';
-import { __iconData as chevronsUpDown } from 'lucide-react-native/icons/chevrons-up-down';
-import { __iconData as circleX } from 'lucide-react-native/icons/circle-x';
-import { __iconData as clock } from 'lucide-react-native/icons/clock';
-import { __iconData as fileText } from 'lucide-react-native/icons/file-text';
-import { __iconData as folder } from 'lucide-react-native/icons/folder';
-import { __iconData as layers } from 'lucide-react-native/icons/layers';
-import { __iconData as lock } from 'lucide-react-native/icons/lock';
-import { __iconData as plus } from 'lucide-react-native/icons/plus';
-import { __iconData as refreshCw } from 'lucide-react-native/icons/refresh-cw';
-import { __iconData as sun } from 'lucide-react-native/icons/sun';
-import { __iconData as sunrise } from 'lucide-react-native/icons/sunrise';
-import { __iconData as triangleExclamationPoint } from 'lucide-react-native/icons/triangle-exclamation-point';
-import { __iconData as undo2 } from 'lucide-react-native/icons/undo-2';
-import { __iconData as x } from 'lucide-react-native/icons/x';
+import { buildLucideSvg } from '@lucide/icons/build';
+import calendarArrowUp from '@lucide/icons/icons/calendar-arrow-up';
+import checkCheck from '@lucide/icons/icons/check-check';
+import chevronsUpDown from '@lucide/icons/icons/chevrons-up-down';
+import circleX from '@lucide/icons/icons/circle-x';
+import clock from '@lucide/icons/icons/clock';
+import fileText from '@lucide/icons/icons/file-text';
+import folder from '@lucide/icons/icons/folder';
+import layers from '@lucide/icons/icons/layers';
+import lock from '@lucide/icons/icons/lock';
+import plus from '@lucide/icons/icons/plus';
+import refreshCw from '@lucide/icons/icons/refresh-cw';
+import sun from '@lucide/icons/icons/sun';
+import sunrise from '@lucide/icons/icons/sunrise';
+import triangleExclamationPoint from '@lucide/icons/icons/triangle-exclamation-point';
+import undo2 from '@lucide/icons/icons/undo-2';
+import x from '@lucide/icons/icons/x';
 import { SvgWidget, type HexColor } from 'react-native-android-widget';
 import type { WidgetIcon } from '../../../widgets/WidgetModel';
 
@@ -44,12 +45,6 @@ interface IconProps {
 }
 
 export function Icon({ name, color, size }: IconProps) {
-  const shapes = ICON_DATA[name].node.map(([tagName, attributes]) => {
-    const pairs = Object.entries(attributes).map(
-      ([key, value]) => `${key}="${String(value)}"`,
-    );
-    return `<${tagName} ${pairs.join(' ')}/>`;
-  });
-  const svg = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 24 24" color="${color}" fill="none" stroke="${color}" stroke-width="2.2" stroke-linecap="round" stroke-linejoin="round">${shapes.join('')}</svg>`;
+  const svg = buildLucideSvg(ICON_DATA[name], { color, strokeWidth: 2.2 });
   return <SvgWidget svg={svg} style={{ width: size, height: size }} />;
 }

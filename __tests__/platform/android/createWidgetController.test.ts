@@ -113,6 +113,38 @@ describe('scheduled updates', () => {
     expect(launcher.host.scheduleUpdate).toHaveBeenLastCalledWith(midnight);
   });
 
+  test('an update finds an edit in a vault that takes 10 seconds to list', async () => {
+    const launcher = await createAndroidLauncher({ [PATH]: RENT });
+    const { vaultFs, clock } = launcher;
+    vaultFs.setContent(PATH, RENT.replace('rent', 'bills'));
+    clock.advanceTime(60_000);
+    const listDirectory = vaultFs.listDirectory.bind(vaultFs);
+    jest.spyOn(vaultFs, 'listDirectory').mockImplementation(path => {
+      if (path === '') clock.advanceTime(10_000);
+      return listDirectory(path);
+    });
+
+    await launcher.updateWidgets();
+
+    expect(launcher.getTexts()).toContain('Pay bills');
+  });
+
+  test('a tap is drawn while an update is still scanning', async () => {
+    const launcher = await createAndroidLauncher({ [PATH]: RENT });
+    launcher.clock.advanceTime(60_000);
+    await new Promise<void>(resolveScanStart => {
+      jest.spyOn(launcher.vaultFs, 'listDirectory').mockImplementation(() => {
+        resolveScanStart();
+        return new Promise(() => undefined);
+      });
+      void launcher.updateWidgets();
+    });
+
+    await launcher.tapArea('Pay rent');
+
+    expect(launcher.getTexts()).toContain('Tomorrow');
+  });
+
   test('an update finds a lapse while the app is closed', async () => {
     const launcher = await createAndroidLauncher({ [PATH]: RENT });
     launcher.billing.currentEntitlement.mockResolvedValue(NO_ENTITLEMENT);

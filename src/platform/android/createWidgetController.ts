@@ -5,6 +5,7 @@ import type {
 import type { Billing } from '../../billing/Billing';
 import { formatErrorMessage } from '../../i18n/errorMessages';
 import type { ExternalChanges } from '../../services/AppServices';
+import { createCoalescingQueue } from '../../vault/concurrency';
 import { getTimeline } from '../../widgets/getTimeline';
 import { handleTap } from '../../widgets/handleTap';
 import { updateWidgetEntitlement } from '../../widgets/widgetEntitlement';
@@ -15,6 +16,12 @@ import {
   readWidgetRequest,
   type WidgetInstance,
 } from './widgetRequest';
+
+/**
+ * The Storage Access Framework can take longer to list a large vault than the
+ * default timeout of a scan. A headless task ends after 30 seconds.
+ */
+const SCAN_TIMEOUT_MS = 20_000;
 
 /** The launcher and system services that widgets use. */
 export interface WidgetHost {
@@ -42,8 +49,8 @@ export function createWidgetController(
 ) {
   const { appGroupStore } = environment;
   const changeListeners = new Set<() => void>();
-  let runningUpdate = Promise.resolve();
-  let queuedUpdate: Promise<void> | null = null;
+  const requestDraw = createCoalescingQueue();
+  const requestScan = createCoalescingQueue();
 
   /** Android holds no timeline, so this resolves to the time of the next draw. */
   async function drawWidget(widget: WidgetInstance): Promise<number> {
@@ -68,16 +75,24 @@ export function createWidgetController(
   }
 
   /**
-   * Updates run one at a time, so that an older model never replaces a newer
-   * one. Android starts a task for each widget; they share the queued update.
+   * Draws run one at a time, so that an older model never replaces a newer
+   * one. Android starts a task for each widget; they share the queued draw.
    */
   function reloadWidgets(): Promise<void> {
-    queuedUpdate ??= runningUpdate.then(() => {
-      queuedUpdate = null;
-      return drawWidgets();
+    return requestDraw(drawWidgets);
+  }
+
+  /**
+   * Loading a timeline scans the vault. This runs outside the queue of draws,
+   * so that a tap does not wait for it.
+   */
+  function refreshCache(widget: WidgetInstance): Promise<void> {
+    return requestScan(async () => {
+      await getTimeline(
+        { ...environment, scanTimeoutMs: SCAN_TIMEOUT_MS },
+        await readWidgetRequest(appGroupStore, widget),
+      );
     });
-    runningUpdate = queuedUpdate.catch(() => undefined);
-    return queuedUpdate;
   }
 
   /** Google Play reports no expiry date, so only a query reveals a lapse. */
@@ -105,6 +120,7 @@ export function createWidgetController(
         (error: unknown) => host.showMessage(formatErrorMessage(error)),
       );
     }
+    if (widgetAction === 'WIDGET_UPDATE') await refreshCache(widgetInfo);
     await reloadWidgets();
     changeListeners.forEach(listener => listener());
     if (widgetAction === 'WIDGET_UPDATE') await refreshEntitlement();

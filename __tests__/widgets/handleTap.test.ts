@@ -175,6 +175,13 @@ test('a task that moved within its note is still completed', async () => {
   expect(widgets.readNote()).toContain('- [x] Pay rent');
 });
 
+test('a task late in a note with 500 tasks is completed', async () => {
+  const laterTasks = '- [ ] Later 📅 2028-01-01\n'.repeat(500);
+  const widgets = await createTestWidgets({ note: laterTasks + note });
+  await widgets.completeTask('Pay rent');
+  expect(widgets.readNote()).toContain('- [x] Pay rent');
+});
+
 test('a tap after the entitlement lapsed changes nothing', async () => {
   const widgets = await createTestWidgets({ note });
   const { circleTap } = await widgets.getRow('Pay rent');

@@ -1,13 +1,25 @@
 // Runs inside the `jsc` shell, which cannot list directories. It forwards each
 // host call to jscEngine.mjs as one JSON line and blocks on the reply.
-/* global readline, readFile, print, load, drainMicrotasks, ChecklineEngine */
+/* global readline, readFile, writeFile, print, load, drainMicrotasks, ChecklineEngine */
 
 function exchangeMessage(message) {
   print(JSON.stringify(message));
   return JSON.parse(readline());
 }
 
-function callHost(name, parameters) {
+// Text crosses in files, which the shell encodes natively, as Swift does.
+// Escaping a large note as JSON would add time and memory of its own.
+const [exchangeDirectory] = globalThis.arguments;
+
+function encodeParameter(value, index) {
+  if (typeof value !== 'string' || value.length < 1024) return { value };
+  const textPath = `${exchangeDirectory}/parameter-${index}.txt`;
+  writeFile(textPath, value);
+  return { textPath };
+}
+
+function callHost(name, values) {
+  const parameters = values.map(encodeParameter);
   const reply = exchangeMessage({ hostCall: { name, parameters } });
   if (reply.error) throw Object.assign(new Error(), reply.error);
   return reply.textPath ? readFile(reply.textPath) : reply.value;

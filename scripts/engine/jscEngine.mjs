@@ -20,10 +20,13 @@ function serializeAsAscii(message) {
   );
 }
 
-/** Text goes through `textPath`, which the shell decodes natively, as Swift does. */
+function decodeParameter({ value, textPath }) {
+  return textPath ? readFileSync(textPath, 'utf8') : value;
+}
+
 function answerHostCall(host, { name, parameters }, textPath) {
   try {
-    const value = host[name](...parameters);
+    const value = host[name](...parameters.map(decodeParameter));
     if (typeof value !== 'string') return { value };
     writeFileSync(textPath, value);
     return { textPath };
@@ -44,7 +47,7 @@ function readPeakMemoryBytes(processId) {
 export async function startJscEngine(host) {
   const directory = mkdtempSync(join(tmpdir(), 'checkline-jsc-'));
   const textPath = join(directory, 'reply.txt');
-  const child = spawn('jsc', [...JSC_OPTIONS, BRIDGE_PATH], {
+  const child = spawn('jsc', [...JSC_OPTIONS, BRIDGE_PATH, '--', directory], {
     stdio: ['pipe', 'pipe', 'inherit'],
   });
   const lines = createInterface(child.stdout)[Symbol.asyncIterator]();

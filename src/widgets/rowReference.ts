@@ -2,7 +2,7 @@ import * as z from 'zod/mini';
 import type { Task } from '../core/tasks/types';
 import type { AppGroupStore } from '../vault/AppGroupStore';
 import { getIndexSignature } from '../vault/index/manifest';
-import { getShardIndex, readShard } from '../vault/index/shard';
+import { getShardIndex, visitShard } from '../vault/index/shard';
 import type { VaultConfig } from '../vault/settings/vaultConfig';
 
 /** Identifies a rendered row in a payload whose size does not grow with the task. */
@@ -29,10 +29,16 @@ export async function findTask(
   { path, line, lineHash }: RowReference,
 ): Promise<Task | null> {
   const signature = getIndexSignature(config);
-  const shard = await readShard(store, { signature }, getShardIndex(path));
-  const equalTasks = (shard?.tasks ?? []).filter(
-    task => task.lineHash === lineHash && task.path === path,
-  );
+  const equalTasks: Task[] = [];
+  await visitShard(store, { signature }, getShardIndex(path), {
+    lineHash,
+    addTasks: tasks =>
+      equalTasks.push(
+        ...tasks.filter(
+          task => task.lineHash === lineHash && task.path === path,
+        ),
+      ),
+  });
   const task =
     equalTasks.length === 1
       ? equalTasks[0]

@@ -11,7 +11,7 @@ import { SHARD_COUNT } from './shard';
 const MANIFEST_KEY = 'index/manifest.json';
 
 /** Increase it when `TaskRecord` or the result of `parseNote` changes. */
-const INDEX_FORMAT_VERSION = 1;
+const INDEX_FORMAT_VERSION = 2;
 
 const manifestSchema = z.object({
   signature: z.string(),

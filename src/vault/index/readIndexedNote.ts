@@ -1,12 +1,11 @@
 import { MAX_NOTE_SIZE } from '../../core/limits';
-import { parseNote } from '../../core/tasks/parseNote';
 import type { TaskContext } from '../../core/tasks/types';
 import { readTextIfExists } from '../readText';
 import type { NoteFile } from '../scan/listNotes';
 import { toVaultError, type VaultErrorCode } from '../VaultError';
 import type { VaultFs } from '../VaultFs';
 import type { IndexedNote } from './shard';
-import { encodeTask } from './taskRecord';
+import { createBatches } from './taskRecord';
 
 /** The coarsest resolution of a modification time, which is that of FAT. */
 const TIMESTAMP_RESOLUTION_MS = 2000;
@@ -46,17 +45,17 @@ export async function readIndexedNote(
   previousNote: IndexedNote | undefined,
 ): Promise<IndexedNote | null> {
   if (size > MAX_NOTE_SIZE) {
-    return { path, stamp, errorCode: 'note_too_large', records: [] };
+    return { path, stamp, errorCode: 'note_too_large', batches: [] };
   }
   try {
     const content = await readTextIfExists(fs, path);
     if (content === null) return null;
-    const records = parseNote(path, content, context).map(encodeTask);
-    return { path, stamp, records };
+    const batches = createBatches(path, content, context);
+    return { path, stamp, batches };
   } catch (error) {
     const errorCode = toVaultError(error, path).code;
     return CONTENT_ERROR_CODES.includes(errorCode)
-      ? { path, stamp, errorCode, records: [] }
-      : { path, stamp: null, errorCode, records: previousNote?.records ?? [] };
+      ? { path, stamp, errorCode, batches: [] }
+      : { batches: [], ...previousNote, path, stamp: null, errorCode };
   }
 }

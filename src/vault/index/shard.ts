@@ -4,7 +4,7 @@ import type { AppGroupStore } from '../AppGroupStore';
 import { parseJson } from '../json';
 import { readCacheEntry } from '../updateEntry';
 import type { VaultErrorCode, VaultProblem } from '../VaultError';
-import { decodeTask, type TaskRecord } from './taskRecord';
+import { parseBatch } from './taskRecord';
 
 export const SHARD_COUNT = 64;
 
@@ -13,18 +13,23 @@ interface NoteStamp {
   /** Size and modification time; `null` makes the next scan read the note. */
   stamp: string | null;
   errorCode?: VaultErrorCode;
+  /** The entries that hold the batches of a large note. */
+  batchKeys?: string[];
 }
 
 export interface IndexedNote extends NoteStamp {
-  records: TaskRecord[];
+  /** The note's tasks, still serialized: an update copies other notes unparsed. */
+  batches: string[];
 }
 
-/** The first line of a shard. The second has the task records of each note. */
+/** The first line of a shard. The batches of each note follow, one per line. */
 export interface ShardHeader {
   signature: string;
   /** Increases with each write. */
   version: number;
-  notes: NoteStamp[];
+  /** The length of the text after this line, which reveals a truncated shard. */
+  bodyLength: number;
+  notes: (NoteStamp & { batchCount: number })[];
 }
 
 export interface Shard {
@@ -42,71 +47,117 @@ export function getShardKey(shardIndex: number): string {
 }
 
 export function serializeShard(
-  { signature, version }: Omit<ShardHeader, 'notes'>,
+  { signature, version }: Pick<ShardHeader, 'signature' | 'version'>,
   notes: IndexedNote[],
 ): string {
+  const lines = notes.flatMap(note => note.batches);
   const header: ShardHeader = {
     signature,
     version,
-    notes: notes.map(({ path, stamp, errorCode }) => ({
+    bodyLength: lines.reduce((length, line) => length + line.length + 1, 0),
+    notes: notes.map(({ path, stamp, errorCode, batchKeys, batches }) => ({
       path,
       stamp,
       errorCode,
+      batchKeys,
+      batchCount: batches.length,
     })),
   };
-  const body = notes.map(note => note.records);
-  return `${JSON.stringify(header)}\n${JSON.stringify(body)}`;
+  return [JSON.stringify(header), ...lines, ''].join('\n');
 }
 
-/** `null` if the shard is missing, corrupt or from other parse settings. */
+/** `null` if the shard is missing, truncated or from other parse settings. */
 export function parseShardHeader(
   content: string | null,
   signature: string,
 ): ShardHeader | null {
   if (content === null) return null;
-  const header = parseJson(content.slice(0, content.indexOf('\n'))) as
+  const bodyIndex = content.indexOf('\n') + 1;
+  const header = parseJson(content.slice(0, bodyIndex)) as
     ShardHeader | undefined;
-  return header?.signature === signature && Array.isArray(header.notes)
-    ? header
-    : null;
+  const isUsable =
+    header?.signature === signature &&
+    header.bodyLength === content.length - bodyIndex &&
+    Array.isArray(header.notes);
+  return isUsable ? header : null;
 }
 
-/** `null` if the task records are corrupt. */
-export function parseShardNotes(
+export function splitShardNotes(
   content: string,
   header: ShardHeader,
-): IndexedNote[] | null {
-  const body = parseJson(content.slice(content.indexOf('\n') + 1));
-  if (!Array.isArray(body) || body.length !== header.notes.length) return null;
-  return header.notes.map(({ path, stamp, errorCode }, index) => ({
-    path,
-    stamp,
-    errorCode,
-    records: body[index] as TaskRecord[],
-  }));
+): IndexedNote[] {
+  const lines = content.split('\n');
+  let lineIndex = 1;
+  return header.notes.map(
+    ({ path, stamp, errorCode, batchKeys, batchCount }) => {
+      const batches = lines.slice(lineIndex, lineIndex + batchCount);
+      lineIndex += batchCount;
+      return { path, stamp, errorCode, batchKeys, batches };
+    },
+  );
+}
+
+interface ShardVisitor {
+  /** Receives the tasks of one batch at a time. */
+  addTasks(tasks: Task[]): void;
+  /** Skips, unparsed, each batch that has no task with this `lineHash`. */
+  lineHash?: string;
+}
+
+/** Returns `false` if `batch` is missing or corrupt. */
+function visitBatch(
+  path: string,
+  batch: string | null,
+  visitor: ShardVisitor,
+): boolean {
+  if (batch === null) return false;
+  if (visitor.lineHash && !batch.includes(visitor.lineHash)) return true;
+  const tasks = parseBatch(path, batch);
+  if (tasks !== null) visitor.addTasks(tasks);
+  return tasks !== null;
 }
 
 /** `null` if the shard is unusable; a full `refreshIndex` then rebuilds it. */
-export async function readShard(
+export async function visitShard(
   store: AppGroupStore,
   { signature }: { signature: string },
   shardIndex: number,
-): Promise<Shard | null> {
+  visitor: ShardVisitor,
+): Promise<Omit<Shard, 'tasks'> | null> {
   const key = getShardKey(shardIndex);
   const content = await readCacheEntry(store, key);
   const header = parseShardHeader(content, signature);
   if (content === null || header === null) return null;
-  const notes = parseShardNotes(content, header);
-  if (notes === null) {
+  const problems: VaultProblem[] = [];
+  for (const note of splitShardNotes(content, header)) {
+    const { path, errorCode, batches, batchKeys } = note;
+    if (errorCode) problems.push({ code: errorCode, path });
+    let isIntact = batches.every(batch => visitBatch(path, batch, visitor));
+    for (const batchKey of batchKeys ?? []) {
+      isIntact &&= visitBatch(
+        path,
+        await readCacheEntry(store, batchKey),
+        visitor,
+      );
+    }
+    if (isIntact) continue;
     // A scan checks only the header, so it would not notice this corruption.
-    await store.deleteEntry(key);
+    // A shard that was replaced meanwhile is not corrupt.
+    if ((await readCacheEntry(store, key)) === content)
+      await store.deleteEntry(key);
     return null;
   }
+  return { version: header.version, problems };
+}
+
+export async function readShard(
+  store: AppGroupStore,
+  manifest: { signature: string },
+  shardIndex: number,
+): Promise<Shard | null> {
   const tasks: Task[] = [];
-  const problems: VaultProblem[] = [];
-  for (const { path, errorCode, records } of notes) {
-    if (errorCode) problems.push({ code: errorCode, path });
-    for (const record of records) tasks.push(decodeTask(path, record));
-  }
-  return { version: header.version, tasks, problems };
+  const shard = await visitShard(store, manifest, shardIndex, {
+    addTasks: batchTasks => tasks.push(...batchTasks),
+  });
+  return shard && { ...shard, tasks };
 }

@@ -1,14 +1,19 @@
-import type { Task } from '../../core/tasks/types';
+import { visitNoteTasks } from '../../core/tasks/parseNote';
+import type { Task, TaskContext } from '../../core/tasks/types';
+import { parseJson } from '../json';
 
 /**
  * A task as a JSON array. Omitting property names and the note's path shrinks
  * the index, and reading the index is the main cost of a launch.
  */
-export type TaskRecord = ReturnType<typeof encodeTask>;
+type TaskRecord = ReturnType<typeof encodeTask>;
+
+/** Bounds the parsed tasks that a widget process holds of one large note. */
+const BATCH_SIZE = 200;
 
 const EMPTY_LIST: readonly never[] = [];
 
-export function encodeTask(task: Task) {
+function encodeTask(task: Task) {
   return [
     task.line,
     task.heading,
@@ -37,7 +42,7 @@ export function encodeTask(task: Task) {
 }
 
 // Array destructuring runs the iterator protocol, which is slow without a JIT.
-export function decodeTask(path: string, record: TaskRecord): Task {
+function decodeTask(path: string, record: TaskRecord): Task {
   return {
     id: `${path}:${record[0]}:${record[3]}`,
     path,
@@ -65,4 +70,28 @@ export function decodeTask(path: string, record: TaskRecord): Task {
     dependsOn: record[21] ?? EMPTY_LIST,
     invalidDateFields: record[22] ?? EMPTY_LIST,
   };
+}
+
+/** Parses a note into batches of its tasks. Each batch is one line of JSON. */
+export function createBatches(
+  path: string,
+  content: string,
+  context: TaskContext,
+): string[] {
+  const batches: string[] = [];
+  const records: TaskRecord[] = [];
+  const flushRecords = () => batches.push(JSON.stringify(records.splice(0)));
+  visitNoteTasks(path, content, context, task => {
+    if (records.push(encodeTask(task)) === BATCH_SIZE) flushRecords();
+  });
+  if (records.length > 0) flushRecords();
+  return batches;
+}
+
+/** `null` if `batch` is corrupt. */
+export function parseBatch(path: string, batch: string): Task[] | null {
+  const records = parseJson(batch);
+  return Array.isArray(records)
+    ? (records as TaskRecord[]).map(record => decodeTask(path, record))
+    : null;
 }

@@ -3,12 +3,13 @@ import { mapConcurrently } from '../concurrency';
 import { createTaskContext, type VaultConfig } from '../settings/vaultConfig';
 import { updateEntry } from '../updateEntry';
 import type { VaultEnvironment } from '../VaultEnvironment';
+import { deleteUnusedBatches, storeLargeNote } from './batchEntries';
 import { getIndexSignature, type IndexManifest } from './manifest';
 import { readIndexedNote, type NoteRead } from './readIndexedNote';
 import {
   getShardKey,
   parseShardHeader,
-  parseShardNotes,
+  splitShardNotes,
   serializeShard,
   type IndexedNote,
   type ShardHeader,
@@ -28,6 +29,13 @@ export interface IndexTarget {
   manifest: IndexManifest | null;
 }
 
+interface ShardUpdate {
+  content: string | null;
+  version: number | null;
+  /** Present with `content`. */
+  notes?: IndexedNote[];
+}
+
 /**
  * Applies the plan that `createPlan` derives from the shard's header, which is
  * `null` for an unusable shard. A `null` plan leaves such a shard as it is.
@@ -42,39 +50,41 @@ export async function updateShard(
   createPlan: (header: ShardHeader | null) => Promise<ShardPlan | null>,
 ): Promise<number | null> {
   const { environment, config, manifest } = target;
+  const store = environment.appGroupStore;
   const signature = getIndexSignature(config);
 
-  async function computeUpdate(
-    content: string | null,
-  ): Promise<{ content: string | null; version: number | null }> {
+  async function computeUpdate(content: string | null): Promise<ShardUpdate> {
     const header = parseShardHeader(content, signature);
     const plan = await createPlan(header);
     if (plan === null) return { content: null, version: null };
     if (header && isEmptyPlan(plan)) {
       return { content: null, version: header.version };
     }
-    const notes = header && content ? parseShardNotes(content, header) : [];
-    if (notes === null) return computeUpdate(null);
+    const notes = header && content ? splitShardNotes(content, header) : [];
 
     const version =
       Math.max(
         header?.version ?? environment.clock.getTime(),
         manifest?.revision ?? 0,
       ) + 1;
-    const updatedNotes = await applyPlan(target, notes, plan);
+    const updatedNotes = await Promise.all(
+      (await applyPlan(target, notes, plan)).map(note =>
+        storeLargeNote({ store, shardIndex, version }, note),
+      ),
+    );
     return {
       content: serializeShard({ signature, version }, updatedNotes),
       version,
+      notes: updatedNotes,
     };
   }
 
   const key = getShardKey(shardIndex);
-  const update = await updateEntry(
-    environment.appGroupStore,
-    key,
-    computeUpdate,
-  );
-  return update.version;
+  const { version, notes } = await updateEntry(store, key, computeUpdate);
+  if (version !== null && notes) {
+    await deleteUnusedBatches({ store, shardIndex, version }, notes);
+  }
+  return version;
 }
 
 function isEmptyPlan({ reads, removedPaths, placeholderPaths }: ShardPlan) {
@@ -91,7 +101,7 @@ async function applyPlan(
   for (const path of plan.removedPaths) notesByPath.delete(path);
   for (const path of plan.placeholderPaths) {
     const errorCode = 'not_downloaded';
-    notesByPath.set(path, { path, stamp: null, errorCode, records: [] });
+    notesByPath.set(path, { path, stamp: null, errorCode, batches: [] });
   }
   await mapConcurrently(plan.reads, async read => {
     const previousNote = notesByPath.get(read.path);

@@ -6,7 +6,7 @@ import {
   createViewCollector,
   type ViewCollector,
 } from '../../core/views/viewCollector';
-import { getShardIndex, type Shard } from '../../vault/index/shard';
+import { getShardIndex } from '../../vault/index/shard';
 import { getRetention, SPARE_ROW_COUNT, type Retention } from './retention';
 import { createEmptySnapshot, type Snapshot } from './Snapshot';
 import { flattenGroups, getRowTasks, type ViewRow } from './ViewContent';
@@ -45,7 +45,9 @@ export class SnapshotUpdater {
         : createEmptySnapshot(snapshot.date);
     this.staleShardIndexes = findStaleShards(this.base, indexedShardVersions);
     this.shardVersions = [...this.base.shardVersions];
-    this.shardMatchCounts = [...this.base.shardMatchCounts];
+    this.shardMatchCounts = this.base.shardMatchCounts.map((count, index) =>
+      this.staleShardIndexes.has(index) ? 0 : count,
+    );
     this.collector = createViewCollector(
       { ...this.retention.rowOrder, filter: () => true },
       this.rowCapacity + 1,
@@ -53,16 +55,21 @@ export class SnapshotUpdater {
     );
   }
 
-  addShard(shardIndex: number, { version, tasks }: Shard): void {
+  addTasks(shardIndex: number, tasks: Task[]): void {
     const { filter } = this.view;
     const { dependencies } = this;
     const matchingTasks = tasks.filter(task => filter(task, dependencies));
+    if (matchingTasks.length === 0) return;
     this.collector.addTasks(matchingTasks);
-    this.shardVersions[shardIndex] = version;
-    this.shardMatchCounts[shardIndex] = matchingTasks.length;
+    this.shardMatchCounts[shardIndex] =
+      (this.shardMatchCounts[shardIndex] ?? 0) + matchingTasks.length;
   }
 
-  /** Call it after `addShard` for each of `staleShardIndexes`. */
+  setVersion(shardIndex: number, version: number): void {
+    this.shardVersions[shardIndex] = version;
+  }
+
+  /** Call it after adding the tasks and version of each of `staleShardIndexes`. */
   getSnapshot(): Snapshot {
     if (this.staleShardIndexes.size === 0) return this.base;
     const { taskCount, groups } = this.collector.getMatches();

@@ -7,7 +7,7 @@ import {
 } from '../../core/views/dependencies';
 import type { AppGroupStore } from '../../vault/AppGroupStore';
 import type { IndexManifest } from '../../vault/index/manifest';
-import { readShard } from '../../vault/index/shard';
+import { visitShard } from '../../vault/index/shard';
 import { readJsonEntry, writeCacheEntry } from '../jsonEntry';
 
 const DEPENDENCIES_KEY = 'widgets/dependencies.json';
@@ -40,10 +40,11 @@ export async function loadDependencies(
   let hasChanged = false;
   for (const [shardIndex, version] of shardVersions.entries()) {
     if (shards[shardIndex]?.version === version) continue;
-    const shard = await readShard(store, manifest, shardIndex);
-    if (shard === null) return null;
     const shardDependencies = createDependencyIndex();
-    addDependencies(shardDependencies, shard.tasks);
+    const shard = await visitShard(store, manifest, shardIndex, {
+      addTasks: tasks => addDependencies(shardDependencies, tasks),
+    });
+    if (shard === null) return null;
     shards[shardIndex] = {
       version: shard.version,
       openIds: [...shardDependencies.openIds],

@@ -2,7 +2,7 @@ import type { CompiledView } from '../../core/views/CompiledView';
 import type { DependencyIndex } from '../../core/views/dependencies';
 import type { AppGroupStore } from '../../vault/AppGroupStore';
 import type { IndexManifest } from '../../vault/index/manifest';
-import { readShard, SHARD_COUNT } from '../../vault/index/shard';
+import { SHARD_COUNT, visitShard } from '../../vault/index/shard';
 import { createEmptySnapshot, type Snapshot } from './Snapshot';
 import { getRetention } from './retention';
 import { SnapshotUpdater } from './SnapshotUpdater';
@@ -18,7 +18,7 @@ interface SnapshotSource {
   dependencies: DependencyIndex;
 }
 
-/** Holds one shard at a time, and reads none that every snapshot already has. */
+/** Holds one batch of tasks at a time, and reads no shard that every snapshot already has. */
 async function mergeStaleShards(
   { store, manifest, dependencies }: SnapshotSource,
   days: ViewDay[],
@@ -33,13 +33,18 @@ async function mergeStaleShards(
     ),
   }));
   for (let shardIndex = 0; shardIndex < SHARD_COUNT; shardIndex++) {
-    const staleUpdates = updates.filter(({ updater }) =>
-      updater.staleShardIndexes.has(shardIndex),
-    );
-    if (staleUpdates.length === 0) continue;
-    const shard = await readShard(store, manifest, shardIndex);
+    const updaters = updates
+      .map(({ updater }) => updater)
+      .filter(updater => updater.staleShardIndexes.has(shardIndex));
+    if (updaters.length === 0) continue;
+    const shard = await visitShard(store, manifest, shardIndex, {
+      addTasks(tasks) {
+        for (const updater of updaters) updater.addTasks(shardIndex, tasks);
+      },
+    });
     if (shard === null) return null;
-    for (const { updater } of staleUpdates) updater.addShard(shardIndex, shard);
+    for (const updater of updaters)
+      updater.setVersion(shardIndex, shard.version);
   }
   return updates.map(({ compiledView, updater }) => ({
     compiledView,

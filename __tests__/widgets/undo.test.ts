@@ -99,6 +99,14 @@ test('changed rows make room once they fill the widget', async () => {
   ]);
 });
 
+test('a large widget always keeps an open row beside the changed ones', async () => {
+  const widgets = await createTestWidgets({ note: createTaskLines(20, TODAY) });
+  for (let number = 1; number <= 12; number++) {
+    await widgets.completeTask(`Task ${number}`, LARGE);
+  }
+  expect(getRowTexts(await widgets.getPane(LARGE))).toContain('Task 13');
+});
+
 test('an Undo button that is drawn late does nothing after 60 s', async () => {
   const widgets = await createTestWidgets({ note });
   await widgets.completeTask('Task 1');

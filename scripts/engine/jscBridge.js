@@ -7,7 +7,7 @@ function exchangeMessage(message) {
   return JSON.parse(readline());
 }
 
-// Text crosses in files, which the shell encodes natively, as Swift does.
+// Long text crosses in files, which the shell encodes natively, as Swift does.
 // Escaping a large note as JSON would add time and memory of its own.
 const [exchangeDirectory] = globalThis.arguments;
 

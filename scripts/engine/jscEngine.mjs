@@ -27,7 +27,7 @@ function decodeParameter({ value, textPath }) {
 function answerHostCall(host, { name, parameters }, textPath) {
   try {
     const value = host[name](...parameters.map(decodeParameter));
-    if (typeof value !== 'string') return { value };
+    if (typeof value !== 'string' || value.length < 1024) return { value };
     writeFileSync(textPath, value);
     return { textPath };
   } catch ({ code, message }) {

@@ -59,7 +59,7 @@ function createMenuButtons(
 ): WidgetButton[] {
   const buttons: WidgetButton[] = [];
   if (hiddenCount > 0) {
-    const label = t('widgets.moreCount', { count: hiddenCount });
+    const label = t('widgets.moreCount', { taskCount: hiddenCount });
     buttons.push(
       createButton(label, 'views', 'neutral', createLinkTap(HOME_URL)),
     );

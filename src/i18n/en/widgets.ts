@@ -1,7 +1,8 @@
+// A variable named `count` would load ICU's plural rules in each widget process.
 export const widgets = {
   addTask: 'New task',
   nextView: '{{name}}. Show the next view',
-  moreCount: '{{count}} more',
+  moreCount: '{{taskCount}} more',
   undo: 'Undo',
   undoChange: 'Undo the change to {{text}}',
   actions: {
@@ -43,9 +44,9 @@ export const widgets = {
   nextTomorrow: 'Next: tomorrow',
   due: {
     caption: 'due',
-    title: '{{count}} due today',
+    title: '{{taskCount}} due today',
     none: 'Nothing due today',
-    inline: '{{count}} due · {{text}}',
+    inline: '{{taskCount}} due · {{text}}',
   },
   capture: {
     queued: 'Checkline will save this task when you next open it.',

@@ -11,13 +11,18 @@ import { SHARD_COUNT } from './shard';
 const MANIFEST_KEY = 'index/manifest.json';
 
 /** Increase it when `TaskRecord` or the result of `parseNote` changes. */
-const INDEX_FORMAT_VERSION = 2;
+const INDEX_FORMAT_VERSION = 3;
+
+/** One number for each shard. Checking each one is slow without a JIT. */
+export const shardNumbersSchema = z.custom<number[]>(
+  value => Array.isArray(value) && value.length === SHARD_COUNT,
+);
 
 const manifestSchema = z.object({
   signature: z.string(),
   /** Increases whenever a shard changes, also across vaults and rebuilds. */
   revision: z.number(),
-  shardVersions: z.array(z.number()).check(z.length(SHARD_COUNT)),
+  shardVersions: shardNumbersSchema,
   /** Identifies the scope of the last full scan. */
   scopeHash: z.string(),
   directoryProblems: z.array(z.custom<VaultProblem>()),

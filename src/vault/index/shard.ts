@@ -39,7 +39,7 @@ export interface Shard {
 }
 
 export function getShardIndex(path: string): number {
-  return parseInt(hashText(path), 36) % SHARD_COUNT;
+  return Number(hashText(path)) % SHARD_COUNT;
 }
 
 export function getShardKey(shardIndex: number): string {

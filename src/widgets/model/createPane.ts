@@ -88,7 +88,12 @@ function createViewPane(
   }
   const { taskCount } = day;
   const header = createHeader(source, { ...headerOptions, taskCount });
-  const displayRows = getDisplayRows(source, day, time, layout.maxRowCount);
+  const displayRows = getDisplayRows(
+    source,
+    day,
+    time,
+    layout.guaranteedRowCount,
+  );
   if (displayRows.rows.length === 0) {
     return createAllDonePane(header, content.days, today);
   }
@@ -97,7 +102,7 @@ function createViewPane(
     revision: content.revision,
     today,
   });
-  const label = t('widgets.moreCount', { count: footerCount });
+  const label = t('widgets.moreCount', { taskCount: footerCount });
   const footer = footerCount > 0 ? { label, tap: viewTap } : null;
   return { kind: 'list', header, items, footer };
 }

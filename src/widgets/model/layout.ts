@@ -6,6 +6,8 @@ export interface PaneLayout {
   /** Height available below the header. */
   bodyHeight: number;
   maxRowCount: number;
+  /** The rows that fit even with the footer and a heading above each. */
+  guaranteedRowCount: number;
   /** A short pane gives no row's space to group headings or the footer. */
   isShort: boolean;
   /** A narrow pane has no room for badges, "+" or a long notice. */
@@ -80,10 +82,15 @@ export function getPaneLayout(
   const rowHeight = isShort
     ? compressRowHeight(sizes, bodyHeight)
     : sizes.rowHeight;
+  const captionHeight = isShort ? 0 : sizes.captionHeight;
+  const guaranteedRowCount = Math.floor(
+    (bodyHeight - captionHeight) / (rowHeight + captionHeight),
+  );
   return {
     metrics: { ...sizes, horizontalPadding: 16, verticalPadding, rowHeight },
     bodyHeight,
     maxRowCount: Math.min(rowCount, Math.floor(bodyHeight / rowHeight)),
+    guaranteedRowCount: Math.min(rowCount, guaranteedRowCount),
     isShort,
     isNarrow,
   };

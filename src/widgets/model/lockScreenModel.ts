@@ -9,10 +9,10 @@ import { getRowText } from './taskRow';
 
 const LOCK_SCREEN_TASK_COUNT = 2;
 
-export function formatDueTitle(count: number): string {
-  return count === 0
+export function formatDueTitle(taskCount: number): string {
+  return taskCount === 0
     ? t('widgets.due.none')
-    : t('widgets.due.title', { count });
+    : t('widgets.due.title', { taskCount });
 }
 
 export function createBlockedLockScreenModel(
@@ -41,8 +41,8 @@ export function createLockScreenModel(
 ): LockScreenModel {
   const day = findDay(days, toIsoDate(time));
   if (!day) return createBlockedLockScreenModel(family, 'loading');
-  const count = day.taskCount;
-  const title = formatDueTitle(count);
+  const { taskCount } = day;
+  const title = formatDueTitle(taskCount);
   const taskTexts = day.rows
     .slice(0, LOCK_SCREEN_TASK_COUNT)
     .map(row => getRowText(row.task));
@@ -51,10 +51,10 @@ export function createLockScreenModel(
     kind: 'lockScreen',
     family,
     icon: null,
-    countLabel: String(count),
+    countLabel: String(taskCount),
     countCaption: t('widgets.due.caption'),
     title,
-    inlineText: text ? t('widgets.due.inline', { count, text }) : title,
+    inlineText: text ? t('widgets.due.inline', { taskCount, text }) : title,
     taskTexts,
     accessibilityLabel: title,
     url: HOME_URL,

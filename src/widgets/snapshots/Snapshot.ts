@@ -1,10 +1,9 @@
 import * as z from 'zod/mini';
 import type { IsoDate } from '../../core/dates/types';
+import { shardNumbersSchema } from '../../vault/index/manifest';
 import { SHARD_COUNT } from '../../vault/index/shard';
 import { createObjectSchema } from '../objectSchema';
 import type { ViewRow } from './ViewContent';
-
-const shardNumbersSchema = z.array(z.number()).check(z.length(SHARD_COUNT));
 
 /**
  * One view on one date. It names the shard versions that it was computed from,
@@ -15,7 +14,7 @@ export const snapshotSchema = z.object({
   shardVersions: shardNumbersSchema,
   shardMatchCounts: shardNumbersSchema,
   taskCount: z.number(),
-  rows: z.array(createObjectSchema<ViewRow>()),
+  rows: z.custom<ViewRow[]>(Array.isArray),
   /** `rows` has every row up to this one; `null` if it has all of the view's. */
   boundaryRow: z.nullable(createObjectSchema<ViewRow>()),
 });

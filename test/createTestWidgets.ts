@@ -145,8 +145,8 @@ export async function createTestWidgets({
     },
     async tapPanelButton(text: string, label: string, request = MEDIUM) {
       await sendTap((await getRow(text, request)).rowTap);
-      const { moveButtons, otherButtons } = await getPane<ActionPane>(request);
-      const buttons = [...moveButtons, ...otherButtons];
+      const { buttonRows } = await getPane<ActionPane>(request);
+      const buttons = buttonRows.flatMap(row => row.buttons);
       return sendTap(buttons.find(button => button.label === label)?.tap);
     },
     async tapHeaderButton(request = MEDIUM) {

@@ -32,7 +32,7 @@ describe('the action panel', () => {
     const files = { 'Home/A&B.md': `# Bills?\n${note}` };
     const widgets = await createTestWidgets({ files });
     await widgets.sendTap((await widgets.getRow('Pay rent')).rowTap);
-    expect((await widgets.getPane()).otherButtons[1].tap.url).toBe(
+    expect((await widgets.getPane()).buttonRows[1].buttons[1].tap.url).toBe(
       'checkline://open-note?path=Home%2FA%26B.md&heading=Bills%3F',
     );
   });

@@ -116,9 +116,9 @@ export const ACCEPTANCE_CHECKS = [
       const [row] = (await widget.getPane()).items;
       widget.writeNote(editedNote);
       await widget.sendTap(row.rowTap);
-      const { moveButtons } = await widget.getPane();
+      const [{ buttons }] = (await widget.getPane()).buttonRows;
       await widget.sendTap(
-        moveButtons.find(({ label }) => label === 'Tomorrow').tap,
+        buttons.find(({ label }) => label === 'Tomorrow').tap,
       );
       assert.equal(widget.readNote(), editedNote);
 

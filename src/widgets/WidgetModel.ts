@@ -107,15 +107,24 @@ export interface ListPane {
   footer: { label: string; tap: WidgetTap } | null;
 }
 
+export type IconPosition = 'top' | 'left' | 'none';
+
+/** Buttons of equal width. */
+export interface ButtonRow {
+  buttons: WidgetButton[];
+  height: number;
+  /** Above the row and between its buttons. */
+  gap: number;
+  iconPosition: IconPosition;
+}
+
 export interface ActionPane {
   kind: 'actions';
   title: string;
   badge: WidgetBadge | null;
   closeButton: WidgetButton;
-  /** Today, Tomorrow and Next week. */
-  moveButtons: WidgetButton[];
-  /** Cancel task and Open note. */
-  otherButtons: WidgetButton[];
+  /** Today, Tomorrow, Next week, Cancel task and Open note. */
+  buttonRows: ButtonRow[];
 }
 
 export interface MessagePane {

@@ -3,6 +3,7 @@ import { TONE_COLORS } from '../../theme/colors';
 import { radius } from '../../theme/metrics';
 import { usePalette } from '../../theme/usePalette';
 import type {
+  IconPosition,
   WidgetBadge,
   WidgetButton,
   WidgetHeader,
@@ -40,23 +41,29 @@ export function BadgeView({
 interface ButtonViewProps {
   button: WidgetButton;
   metrics: WidgetMetrics;
-  isLabelOnly?: boolean;
+  iconPosition?: IconPosition;
   style: StyleProp<ViewStyle>;
 }
 
 export function ButtonView({
   button,
   metrics,
-  isLabelOnly,
+  iconPosition = 'left',
   style,
 }: ButtonViewProps) {
   const colors = usePalette();
   const { foreground, container } = TONE_COLORS[button.tone];
+  const isLabelOnly = iconPosition === 'none';
   return (
     <TapTarget
       tap={button.tap}
       aria-label={button.accessibilityLabel}
-      style={[styles.button, { backgroundColor: colors[container] }, style]}
+      style={[
+        styles.button,
+        iconPosition === 'top' && styles.stackedButton,
+        { backgroundColor: colors[container] },
+        style,
+      ]}
     >
       {!isLabelOnly && (
         <Icon
@@ -138,6 +145,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: 4,
   },
+  stackedButton: { flexDirection: 'column' },
   pill: { borderRadius: radius.pill },
   labelledPill: { paddingHorizontal: 10 },
   header: { flexDirection: 'row', alignItems: 'center', gap: 10 },

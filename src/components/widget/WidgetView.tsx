@@ -4,6 +4,7 @@ import { shadows } from '../../theme/metrics';
 import { createStyleHook } from '../../theme/usePalette';
 import type {
   HomeScreenModel,
+  WidgetMetrics,
   WidgetModel,
   WidgetPane,
   WidgetTap,
@@ -16,23 +17,16 @@ import { TapHandlerContext } from './TapTarget';
 
 function PaneView({
   pane,
-  model,
+  metrics,
 }: {
   pane: WidgetPane;
-  model: HomeScreenModel;
+  metrics: WidgetMetrics;
 }) {
-  const { family, metrics } = model;
   switch (pane.kind) {
     case 'list':
       return <ListPaneView pane={pane} metrics={metrics} />;
     case 'actions':
-      return (
-        <ActionPaneView
-          pane={pane}
-          metrics={metrics}
-          isNarrow={family === 'small'}
-        />
-      );
+      return <ActionPaneView pane={pane} metrics={metrics} />;
     case 'message':
       return <MessagePaneView pane={pane} metrics={metrics} />;
   }
@@ -58,7 +52,7 @@ function HomeScreenView({ model }: { model: HomeScreenModel }) {
             />
           )}
           <View style={[styles.pane, padding]}>
-            <PaneView pane={pane} model={model} />
+            <PaneView pane={pane} metrics={metrics} />
           </View>
         </Fragment>
       ))}

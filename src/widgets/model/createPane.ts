@@ -6,6 +6,7 @@ import { createIntentTap } from '../intents';
 import { createLinkTap, createViewUrl } from '../links';
 import { findDay } from '../snapshots/ViewContent';
 import type { ActionPane, MessagePane, WidgetPane } from '../WidgetModel';
+import { createButtonRows } from './buttonRows';
 import { createButton, createTaskButtons, removeLabel } from './buttons';
 import { getDisplayRows } from './displayRows';
 import { createHeader, createNextViewTap } from './header';
@@ -22,22 +23,25 @@ import { getRowText } from './taskRow';
 
 function createActionPane(
   { origin, panel }: PaneSource,
-  { isNarrow }: PaneLayout,
+  layout: PaneLayout,
   time: number,
 ): ActionPane | null {
   if (panel === null || time >= panel.closesAt) return null;
   const { task, revision } = panel;
-  const buttons = createTaskButtons(origin, task, revision);
+  const { moveButtons, otherButtons } = createTaskButtons(
+    origin,
+    task,
+    revision,
+  );
   const closeTap = createIntentTap(origin, { kind: 'closePanel' });
   return {
     kind: 'actions',
     title: getRowText(task),
-    badge: isNarrow ? null : getDateBadge(task, toIsoDate(time)),
+    badge: layout.isNarrow ? null : getDateBadge(task, toIsoDate(time)),
     closeButton: removeLabel(
       createButton(t('widgets.actions.close'), 'close', 'neutral', closeTap),
     ),
-    moveButtons: buttons.moveButtons,
-    otherButtons: buttons.otherButtons,
+    buttonRows: createButtonRows(moveButtons, otherButtons, layout),
   };
 }
 

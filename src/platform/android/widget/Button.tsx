@@ -1,12 +1,10 @@
 import { FlexWidget, type FlexWidgetStyle } from 'react-native-android-widget';
 import { TONE_COLORS } from '../../../theme/colors';
-import type { WidgetButton } from '../../../widgets/WidgetModel';
+import type { IconPosition, WidgetButton } from '../../../widgets/WidgetModel';
 import { getClickProps } from './getClickProps';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { CENTERED_CONTENT, type WidgetTheme } from './widgetTheme';
-
-export type IconPosition = 'left' | 'top' | 'none';
 
 interface ButtonProps {
   button: WidgetButton;

@@ -2,6 +2,8 @@
 export const MAX_NOTE_SIZE = 5 * 1024 * 1024;
 /** In UTF-16 code units. It applies to task lines only, not to embedded data. */
 export const MAX_LINE_LENGTH = 10_000;
+/** Each task stores its heading, so a longer one is truncated. */
+export const MAX_HEADING_LENGTH = 500;
 export const MAX_DIRECTORY_DEPTH = 40;
 
 export class LimitError extends Error {

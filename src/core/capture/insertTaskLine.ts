@@ -13,6 +13,7 @@ import { toSingleLine } from './words';
 
 const LIST_ITEM_PATTERN = new RegExp(String.raw`^ {0,3}${LIST_MARKER}(?:\s|$)`);
 const THEMATIC_BREAK_PATTERN = /^ {0,3}([-*_])(?: *\1){2,}\s*$/;
+const KANBAN_FOOTER_LINE = '%% kanban:settings';
 const DEFAULT_HEADING_MARKER = '##';
 
 /** A line, or all the lines of a heading, fence, comment or the front matter. */
@@ -57,6 +58,15 @@ function findElements(lines: readonly string[]): NoteElement[] {
     }
   }
   return elements;
+}
+
+function findKanbanFooterIndex(lines: readonly string[]): number | undefined {
+  if (!lines.includes(KANBAN_FOOTER_LINE)) return undefined;
+  const block = scanBlocks(lines).at(-1);
+  return block?.kind === 'comment' &&
+    lines[block.lineIndex] === KANBAN_FOOTER_LINE
+    ? block.lineIndex
+    : undefined;
 }
 
 function splitHeading(heading: string) {
@@ -114,14 +124,19 @@ function insertBelow(
   );
 }
 
-/** Adds `taskLine` under `heading`, or at the end. No existing line changes. */
+/**
+ * Adds `taskLine` under `heading`, else at the end or in a Kanban board's first
+ * lane. No existing line changes.
+ */
 export function insertTaskLine(
   content: string,
   taskLine: string,
   heading: string | null,
 ): string {
   const note = splitNoteLines(content);
-  const elements = findElements(note.lines);
+  // The Kanban plugin finds its settings only at the very end of a board.
+  const footerIndex = findKanbanFooterIndex(note.lines);
+  const elements = findElements(note.lines.slice(0, footerIndex));
   const { marker, text } = splitHeading(heading ?? '');
   const adjacentKinds: NoteElement['kind'][] = [
     'front_matter',
@@ -129,7 +144,12 @@ export function insertTaskLine(
     'list',
   ];
   if (text === '') {
-    return insertBelow(note, elements.at(-1), [taskLine], adjacentKinds);
+    const firstLaneIndex = elements.findIndex(element => element.heading);
+    const anchor =
+      footerIndex === undefined || firstLaneIndex === -1
+        ? elements.at(-1)
+        : findSectionAnchor(elements, firstLaneIndex);
+    return insertBelow(note, anchor, [taskLine], adjacentKinds);
   }
 
   const writtenText = escapeCommentMarkers(text);

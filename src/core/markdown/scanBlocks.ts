@@ -2,6 +2,7 @@ import { LIST_MARKER } from './linePrefix';
 import { readCodeBlock } from './readCodeBlock';
 import { hasCommentDelimiter, readComment } from './readComment';
 import { readAtxHeading, readSetextHeading } from './readHeading';
+import { readMathBlock } from './readMathBlock';
 import type { FrontMatterBlock, MarkdownBlock } from './types';
 
 /** A list item's prefix, then its status symbol or the start of a fence, if any. */
@@ -10,12 +11,12 @@ const LIST_LINE_PATTERN = new RegExp(
   'u',
 );
 /** A line that starts with any other character is paragraph text. */
-const BLOCK_START_CHARACTERS = new Set(' \t\u00A0>-*+0123456789#`~=_');
+const BLOCK_START_CHARACTERS = new Set(' \t\u00A0>-*+0123456789#`~=_$|');
 const BLANK_OR_THEMATIC_BREAK_PATTERN = /^\s*(?:[-*_]{3,}\s*)?$/;
-const INDENTED_OR_QUOTED_PATTERN = /^[\s>]/;
+const CONTAINER_LINE_PATTERN = /^[\s>|]/;
 
 interface ScanState {
-  /** What a line of text would continue. A container is a list item or a quote. */
+  /** What a line of text would continue. A container is a list item, a quote or a table. */
   openBlock: 'none' | 'paragraph' | 'container';
   isInList: boolean;
 }
@@ -83,18 +84,20 @@ function readBlock(
     return heading;
   }
 
-  const codeBlock = readCodeBlock(lines, lineIndex, state.isInList);
-  if (codeBlock || BLANK_OR_THEMATIC_BREAK_PATTERN.test(line)) {
+  const literalBlock =
+    readCodeBlock(lines, lineIndex, state.isInList) ??
+    readMathBlock(lines, lineIndex);
+  if (literalBlock || BLANK_OR_THEMATIC_BREAK_PATTERN.test(line)) {
     state.openBlock = 'none';
-    return codeBlock;
+    return literalBlock;
   }
-  if (!INDENTED_OR_QUOTED_PATTERN.test(line)) return readParagraphLine(state);
+  if (!CONTAINER_LINE_PATTERN.test(line)) return readParagraphLine(state);
   state.openBlock = 'container';
   return null;
 }
 
 /**
- * Finds, in order, the front matter, fenced code and comments of a note, and
+ * Finds, in order, the front matter, fenced code, math and comments of a note, and
  * the headings and checklist items outside them. `lines` comes from `splitLines`.
  * A caller that has searched the note for comments can skip the search by line.
  */
@@ -117,7 +120,10 @@ export function scanBlocks(
     const block = readBlock(line, lines, lineIndex, state);
     if (block) blocks.push(block);
     const comment =
-      mayHaveComments && block?.kind !== 'code' && hasCommentDelimiter(line)
+      mayHaveComments &&
+      block?.kind !== 'code' &&
+      block?.kind !== 'math' &&
+      hasCommentDelimiter(line)
         ? readComment(lines, lineIndex)
         : null;
     if (comment) {

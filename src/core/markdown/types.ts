@@ -34,6 +34,10 @@ export interface CommentBlock extends LineRange {
   missingDelimiter: string | null;
 }
 
+export interface MathBlock extends LineRange {
+  kind: 'math';
+}
+
 export interface FrontMatterBlock extends LineRange {
   kind: 'front_matter';
 }
@@ -43,4 +47,5 @@ export type MarkdownBlock =
   | ChecklistItemBlock
   | CodeBlock
   | CommentBlock
+  | MathBlock
   | FrontMatterBlock;

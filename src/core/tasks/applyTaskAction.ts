@@ -1,6 +1,12 @@
 import { isValidIsoDate } from '../dates/isoDate';
 import type { IsoDate } from '../dates/types';
 import { assertLineLength, assertNoteSize } from '../limits';
+import {
+  getIndentation,
+  getQuoteDepth,
+  isBlankLine,
+  removeQuoteMarkers,
+} from '../markdown/linePrefix';
 import { splitLines } from '../markdown/lines';
 import { scanBlocks } from '../markdown/scanBlocks';
 import type { ChecklistItemBlock } from '../markdown/types';
@@ -30,16 +36,32 @@ export type TaskActionResult =
  * Comparing the text is the `lineHash` check without the risk of a collision.
  */
 function findChecklistItem(
-  content: string,
+  lines: readonly string[],
   task: TaskReference,
 ): ChecklistItemBlock | undefined {
-  const lines = splitLines(content);
   const items = scanBlocks(lines)
     .filter(block => block.kind === 'checklist_item')
     .filter(item => lines[item.lineIndex] === task.rawLine);
   return items.length === 1
     ? items[0]
     : items.find(item => item.lineIndex === task.line);
+}
+
+/** Whether the next line with text is indented further than `item`. */
+function hasChildren(
+  lines: readonly string[],
+  { lineIndex, prefix }: ChecklistItemBlock,
+): boolean {
+  const quoteDepth = getQuoteDepth(prefix);
+  const indentation = getIndentation(
+    removeQuoteMarkers(prefix, quoteDepth) ?? '',
+  );
+  for (const quotedLine of lines.slice(lineIndex + 1)) {
+    const line = removeQuoteMarkers(quotedLine, quoteDepth);
+    if (line === null) return false;
+    if (!isBlankLine(line)) return getIndentation(line) > indentation;
+  }
+  return false;
 }
 
 /** @throws LimitError if the edited note could not be parsed again. */
@@ -52,14 +74,20 @@ export function applyTaskAction(
   assertNoteSize(task.path, content);
   if ('date' in action && !isValidIsoDate(action.date))
     return { ok: false, errorCode: 'invalid_date' };
-  const item = findChecklistItem(content, task);
+  const noteLines = splitLines(content);
+  const item = findChecklistItem(noteLines, task);
   if (!item) return { ok: false, errorCode: 'task_changed' };
 
   const {
     lines,
     nextOccurrenceDate = null,
     warning = null,
-  } = editTaskLine(parseTaskLine(task.rawLine, item), action, context);
+  } = editTaskLine(
+    parseTaskLine(task.rawLine, item),
+    action,
+    context,
+    hasChildren(noteLines, item),
+  );
   const newLines = lines.map(formatTaskLine);
   for (const newLine of newLines) assertLineLength(task.path, newLine);
   const isUnchanged = newLines.length === 1 && newLines[0] === task.rawLine;

@@ -1,5 +1,5 @@
 import type { IsoDate } from '../dates/types';
-import { type FieldName, formatField } from './fieldSyntax';
+import { FIELD_SYNTAX, type FieldName, formatField } from './fieldSyntax';
 import {
   formatTaskLine,
   getField,
@@ -12,6 +12,21 @@ function replaceBody(line: TaskLine, body: string): TaskLine {
   return parseTaskLine(formatTaskLine({ ...line, body }), line);
 }
 
+/** Fills a template's `[due:: ]`. Dataview would read a second field as a list. */
+function fillEmptyField(
+  line: TaskLine,
+  name: DateField,
+  date: IsoDate,
+): TaskLine | null {
+  const { dataviewKey } = FIELD_SYNTAX[name];
+  const pattern = new RegExp(String.raw`[[(]${dataviewKey}::\s*(?=[\])])`, 'i');
+  const filledLine = replaceBody(
+    line,
+    line.body.replace(pattern, key => `${key.trimEnd()} ${date}`),
+  );
+  return getField(filledLine, name) ? filledLine : null;
+}
+
 /** Changes only the digits of an existing field, or appends one in `format`. */
 export function setDateField(
   line: TaskLine,
@@ -22,9 +37,12 @@ export function setDateField(
   const { body } = line;
   const field = getField(line, name);
   if (!field) {
-    return replaceBody(
-      line,
-      `${body} ${formatField(name, date, format)}`.trimStart(),
+    return (
+      fillEmptyField(line, name, date) ??
+      replaceBody(
+        line,
+        `${body} ${formatField(name, date, format)}`.trimStart(),
+      )
     );
   }
   const valueIndex = body.indexOf(field.value, field.startIndex);

@@ -53,13 +53,18 @@ function setStatus(
     : editedLine;
 }
 
-function completeTask(line: TaskLine, context: TaskContext): TaskLineEdit {
+function completeTask(
+  line: TaskLine,
+  context: TaskContext,
+  hasChildren: boolean,
+): TaskLineEdit {
   const completedLine = setStatus(line, 'DONE', context);
   const isDeleted =
     getField(line, 'onCompletion')?.value.toLowerCase() === 'delete';
   const keptLines = isDeleted ? [] : [completedLine];
   const recurrence = getField(line, 'recurrence');
-  if (!recurrence) return { lines: keptLines };
+  // Without their parent, indented lines would turn into code or join another task.
+  if (!recurrence) return { lines: hasChildren ? [completedLine] : keptLines };
 
   const next = createNextOccurrence(line, recurrence.value, context);
   // Deleting the line would lose a task that was meant to recur.
@@ -77,6 +82,7 @@ export function editTaskLine(
   line: TaskLine,
   action: TaskAction,
   context: TaskContext,
+  hasChildren: boolean,
 ): TaskLineEdit {
   const { type } = getStatusDefinition(
     line.statusSymbol,
@@ -84,7 +90,9 @@ export function editTaskLine(
   );
   switch (action.kind) {
     case 'complete':
-      return type === 'DONE' ? { lines: [line] } : completeTask(line, context);
+      return type === 'DONE'
+        ? { lines: [line] }
+        : completeTask(line, context, hasChildren);
     case 'cancel':
       return {
         lines: [

@@ -58,13 +58,15 @@ for (const [fixedValue, emoji] of Object.entries(PRIORITY_EMOJI)) {
 const COMMON_MONTH_AND_DAY = String.raw`(?:0[1-9]|1[0-2])-(?:0[1-9]|1\d|2[0-8])`;
 const DATE = String.raw`\d{4}-\d\d-\d\d`;
 const TIME = String.raw`(?:T\d\d:\d\d(?::\d\d)?)`;
+/** Right-to-left text has direction marks beside a date. */
+const GAP = String.raw`[\s\u200E\u200F]*`;
 /**
  * An emoji or a Dataview key, with the plain or linked date after it, if any.
  * Most fields are dates, and without a JIT a second match costs as much as this.
  */
 const MARKER_PATTERN = new RegExp(
   String.raw`(?:(${FIELD_EMOJI.join('|')})[\uFE0E\uFE0F]?|[[(]\s*([A-Za-z]+)::)` +
-    String.raw`(?:\s*(?:(?:(\d{4}-${COMMON_MONTH_AND_DAY})|(${DATE}))${TIME}?(?!\d)|\[\[(${DATE})\]\]))?`,
+    String.raw`(?:${GAP}(?:(?:(\d{4}-${COMMON_MONTH_AND_DAY})|(${DATE}))${TIME}?(?!\d)|\[\[(${DATE})\]\]))?`,
   'g',
 );
 const SQUARE_BRACKET_END_PATTERN = /\s*\](?:\s*,)?/y;

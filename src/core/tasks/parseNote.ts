@@ -1,12 +1,16 @@
 import { hashText } from '../hash';
-import { assertLineLength, assertNoteSize } from '../limits';
+import {
+  assertLineLength,
+  assertNoteSize,
+  MAX_HEADING_LENGTH,
+} from '../limits';
 import { getChecklistText } from '../markdown/checklistText';
 import { findFirstUrl } from '../markdown/inlineSpans';
 import { splitLines } from '../markdown/lines';
 import { hasCommentDelimiter } from '../markdown/readComment';
 import { scanBlocks } from '../markdown/scanBlocks';
 import type { ChecklistItemBlock } from '../markdown/types';
-
+import { truncateText } from '../truncateText';
 import { getDescription } from './description';
 import { getFilenameDate } from './filenameDate';
 import { containsGlobalFilter, excludeGlobalFilter } from './globalFilter';
@@ -127,7 +131,8 @@ export function visitNoteTasks(
   let heading: string | null = null;
   const blocks = scanBlocks(lines, hasCommentDelimiter(checklistText));
   for (let index = 0, block; (block = blocks[index]); index++) {
-    if (block.kind === 'heading') heading = block.text || null;
+    if (block.kind === 'heading')
+      heading = truncateText(block.text, MAX_HEADING_LENGTH) || null;
     if (block.kind !== 'checklist_item') continue;
     const rawLine = lines[block.lineIndex] ?? '';
     if (

@@ -41,6 +41,13 @@ export class MemoryVaultFs implements VaultFs {
     this.files.delete(path);
   }
 
+  /** Leaves the empty root that an unmounted volume has. */
+  removeAllEntries(): void {
+    this.files.clear();
+    this.directories.clear();
+    this.directories.add('');
+  }
+
   async listDirectory(path: string): Promise<DirectoryEntry[]> {
     if (!this.directories.has(path)) throw new VaultError('not_found', path);
     const entries: DirectoryEntry[] = [];

@@ -207,8 +207,7 @@ describe('losing the vault', () => {
           '{"useFilenameAsScheduledDate": true}',
       },
     });
-    for (const path of vaultFs.getPaths()) vaultFs.removeFile(path);
-    jest.spyOn(vaultFs, 'listDirectory').mockResolvedValue([]);
+    vaultFs.removeAllEntries();
     await store.dispatch(refreshVault());
     expect(getTaskTexts(store)).toEqual(ALL_TEXTS);
     expect(selectNotice(store.getState())?.code).toBe('vault_unreachable');

@@ -17,8 +17,8 @@ import {
   createTaskContext,
   readCachedConfig,
 } from '../vault/settings/vaultConfig';
+import { isTransientProblem } from '../vault/VaultError';
 import { ActionRecord, deleteAction } from '../widgets/queue/ActionRecord';
-import { isTransientProblem } from '../widgets/queue/attemptAction';
 import { drainQueue } from '../widgets/queue/drainQueue';
 import { enqueueCapture } from '../widgets/queue/enqueueAction';
 import type { WidgetEnvironment } from '../widgets/WidgetEnvironment';

@@ -110,6 +110,10 @@ const captureSlice = createSlice({
         ({ id }) => id !== capture.id,
       );
     },
+    undoFailed(state: CaptureState, action: PayloadAction<SavedCapture>) {
+      const isLatest = state.savedCaptures[0]?.id === action.payload.id;
+      if (isLatest) state.confirmedCapture = action.payload;
+    },
     confirmationDismissed(state) {
       state.confirmedCapture = null;
     },
@@ -131,5 +135,6 @@ export const {
   saveFailed,
   captureSaved,
   captureUndone,
+  undoFailed,
   confirmationDismissed,
 } = captureSlice.actions;

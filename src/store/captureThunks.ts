@@ -2,6 +2,7 @@ import { nanoid } from '@reduxjs/toolkit';
 import { getHeadingText } from '../core/capture/insertTaskLine';
 import { writeCapture } from '../vault/capture/writeCapture';
 import { undoNoteEdit } from '../vault/editNote';
+import { isTransientProblem, toVaultProblem } from '../vault/VaultError';
 import { updateDrafts } from './captureDraftThunks';
 import {
   selectCapturePreview,
@@ -15,6 +16,7 @@ import {
   confirmationDismissed,
   saveFailed,
   saveStarted,
+  undoFailed,
 } from './captureSlice';
 import {
   createAppThunk,
@@ -75,8 +77,16 @@ export const undoCapture = createNotifyingThunk(
     const capture = selectConfirmedCapture(getState());
     if (capture === null) return;
     dispatch(confirmationDismissed());
-    await undoNoteEdit(requireEnvironment(extra).vault, capture);
-    dispatch(updateDrafts(captureUndone(capture)));
-    await dispatch(syncNote(capture.path));
+    try {
+      await undoNoteEdit(requireEnvironment(extra).vault, capture);
+      dispatch(updateDrafts(captureUndone(capture)));
+    } catch (error) {
+      if (isTransientProblem(toVaultProblem(error, capture.path))) {
+        dispatch(undoFailed(capture));
+      }
+      throw error;
+    } finally {
+      await dispatch(syncNote(capture.path));
+    }
   },
 );

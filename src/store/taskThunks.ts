@@ -5,7 +5,11 @@ import {
   undoNoteEdit,
   writeTaskAction,
 } from '../vault/editNote';
-import { hasErrorCode, VaultError } from '../vault/VaultError';
+import {
+  isTransientProblem,
+  toVaultProblem,
+  VaultError,
+} from '../vault/VaultError';
 import { createNotifyingThunk, type ThunkApi } from './createAppThunk';
 import {
   changeRecorded,
@@ -104,7 +108,7 @@ export const undoLastChange = createNotifyingThunk(
       await undoNoteEdit(environment.vault, { path, edit: change.edit });
     } catch (error) {
       const canRetry =
-        !hasErrorCode(error, 'undo_conflict') &&
+        isTransientProblem(toVaultProblem(error, path)) &&
         isVaultOpen(environment, extra) &&
         selectLastChange(getState()) === null;
       if (canRetry) dispatch(changeRecorded(change));

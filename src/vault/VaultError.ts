@@ -31,6 +31,17 @@ export type VaultErrorCode =
   | 'settings_too_new'
   | 'settings_path_invalid';
 
+/** After one of these, the same operation can succeed later. */
+const TRANSIENT_ERROR_CODES: VaultErrorCode[] = [
+  'already_exists',
+  'conflict',
+  'disk_full',
+  'io_error',
+  'not_downloaded',
+  'permission_denied',
+  'vault_unreachable',
+];
+
 /** The serializable part of a `VaultError`. */
 export interface VaultProblem {
   code: VaultErrorCode;
@@ -69,4 +80,8 @@ export function toVaultProblem(error: unknown, path: string): VaultProblem {
 
 export function hasErrorCode(error: unknown, code: VaultErrorCode): boolean {
   return error instanceof VaultError && error.code === code;
+}
+
+export function isTransientProblem({ code }: VaultProblem): boolean {
+  return TRANSIENT_ERROR_CODES.includes(code);
 }

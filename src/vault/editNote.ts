@@ -1,7 +1,7 @@
 import { applyTaskAction } from '../core/tasks/applyTaskAction';
 import { revertNoteEdit, type NoteEdit } from '../core/tasks/noteEdit';
 import type { Task, TaskAction, TaskContext } from '../core/tasks/types';
-import { updateFile, type FileUpdate } from './updateFile';
+import { updateFile, type WriteHooks } from './updateFile';
 import { VaultError } from './VaultError';
 import type { Vault } from './VaultFs';
 
@@ -16,7 +16,7 @@ export type TaskChange = Extract<
 export function writeTaskAction(
   vault: Vault,
   request: { task: Task; action: TaskAction; context: TaskContext },
-  beforeWrite?: FileUpdate<TaskChange>['beforeWrite'],
+  hooks?: WriteHooks<TaskChange>,
 ): Promise<TaskChange> {
   const { task, action, context } = request;
   return updateFile(vault, task.path, {
@@ -26,7 +26,7 @@ export function writeTaskAction(
       if (!result.ok) throw new VaultError(result.errorCode, task.path);
       return result;
     },
-    beforeWrite,
+    ...hooks,
   });
 }
 
@@ -34,14 +34,15 @@ export function writeTaskAction(
 export function undoNoteEdit(
   vault: Vault,
   { path, edit }: { path: string; edit: NoteEdit },
-  beforeWrite?: FileUpdate<{ content: string }>['beforeWrite'],
+  hooks?: WriteHooks<{ content: string }>,
 ): Promise<{ content: string }> {
   return updateFile(vault, path, {
     computeChange(content) {
-      const result = content === null ? null : revertNoteEdit(content, edit);
-      if (!result?.ok) throw new VaultError('undo_conflict', path);
+      if (content === null) throw new VaultError('not_found', path);
+      const result = revertNoteEdit(content, edit);
+      if (!result.ok) throw new VaultError('undo_conflict', path);
       return result;
     },
-    beforeWrite,
+    ...hooks,
   });
 }

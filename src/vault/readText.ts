@@ -20,7 +20,7 @@ export async function listDirectoryIfExists(
   try {
     return await fs.listDirectory(path);
   } catch (error) {
-    if (path !== '' && hasErrorCode(error, 'not_found')) return [];
+    if (hasErrorCode(error, 'not_found')) return [];
     throw error;
   }
 }
@@ -41,4 +41,14 @@ export async function readTextIfExists(
     throw new VaultError('not_downloaded', path);
   }
   return null;
+}
+
+/**
+ * Rejects with `vault_unreachable` if the root is missing or empty. An
+ * unmounted volume or a signed-out file provider makes every file seem deleted,
+ * whereas a vault that is set up has at least its settings directory.
+ */
+export async function assertVaultReachable(fs: VaultFs): Promise<void> {
+  const entries = await listDirectoryIfExists(fs, '');
+  if (entries.length === 0) throw new VaultError('vault_unreachable', '');
 }

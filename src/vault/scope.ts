@@ -13,16 +13,25 @@ export interface Scope {
 export type ScopeState = 'included' | 'excluded' | 'mixed';
 
 /** A listed path in the form that the settings file stores. */
-export function toScopePath(path: string): string {
+function toScopePath(path: string): string {
   return normalizePath(path) ?? path;
+}
+
+/** Equal for the spellings of a path that a synced vault cannot hold side by side. */
+export function toPathKey(path: string): string {
+  return toScopePath(path).toLowerCase();
+}
+
+function hasRule(rules: string[], pathKey: string): boolean {
+  return rules.some(path => path.toLowerCase() === pathKey);
 }
 
 /** Whether the notes directly in `directory` are in scope. */
 export function isDirectoryInScope(scope: Scope, directory: string): boolean {
-  for (let path = toScopePath(directory); ; path = getParentPath(path)) {
-    if (scope.excludeDirectories.includes(path)) return false;
-    if (scope.includeFolders.includes(path)) return true;
-    if (path === '') return scope.includeFolders.length === 0;
+  for (let key = toPathKey(directory); ; key = getParentPath(key)) {
+    if (hasRule(scope.excludeDirectories, key)) return false;
+    if (hasRule(scope.includeFolders, key)) return true;
+    if (key === '') return scope.includeFolders.length === 0;
   }
 }
 
@@ -36,16 +45,14 @@ export function isNoteInScope(scope: Scope, path: string): boolean {
 
 /** The state of `directory` together with its descendants. */
 export function getScopeState(scope: Scope, directory: string): ScopeState {
-  const normalizedDirectory = toScopePath(directory);
+  const directoryKey = toPathKey(directory);
   const isIncluded = isDirectoryInScope(scope, directory);
   const oppositeRules = isIncluded
     ? scope.excludeDirectories
     : scope.includeFolders;
-  const isMixed = oppositeRules.some(
-    path =>
-      path !== normalizedDirectory &&
-      isWithinDirectory(path, normalizedDirectory),
-  );
+  const isMixed = oppositeRules
+    .map(path => path.toLowerCase())
+    .some(key => key !== directoryKey && isWithinDirectory(key, directoryKey));
   if (isMixed) return 'mixed';
   return isIncluded ? 'included' : 'excluded';
 }
@@ -57,7 +64,8 @@ export function setDirectoryInScope(
   isIncluded: boolean,
 ): Scope {
   const target = toScopePath(directory);
-  const isUnaffected = (path: string) => !isWithinDirectory(path, target);
+  const isUnaffected = (path: string) =>
+    !isWithinDirectory(toPathKey(path), toPathKey(target));
   const isRootIncluded =
     target === '' ? isIncluded : isDirectoryInScope(scope, '');
   const included = scope.includeFolders.filter(
@@ -88,8 +96,11 @@ export function addDirectoryToScope(
 ): Scope {
   if (isDirectoryInScope(scope, directory)) return scope;
   const target = toScopePath(directory);
-  const excluded = new Set(scope.excludeDirectories);
-  excluded.delete(target);
+  const excluded = new Set(
+    scope.excludeDirectories.filter(
+      path => toPathKey(path) !== toPathKey(target),
+    ),
+  );
   for (const path of target === '' ? topDirectories : []) {
     if (!isDirectoryInScope(scope, path)) excluded.add(toScopePath(path));
   }

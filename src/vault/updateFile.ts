@@ -1,4 +1,4 @@
-import { readTextIfExists } from './readText';
+import { assertVaultReachable, readTextIfExists } from './readText';
 import { hasErrorCode, VaultError } from './VaultError';
 import type { Vault } from './VaultFs';
 
@@ -9,11 +9,15 @@ const pendingUpdates = new WeakMap<
   Map<string, Promise<unknown>>
 >();
 
-export interface FileUpdate<Change extends { content: string }> {
+/** Both run in each attempt, and prevent its write by throwing. */
+export interface WriteHooks<Change> {
+  afterRead?(path: string, content: string | null): void;
+  beforeWrite?(change: Change, previousContent: string | null): Promise<void>;
+}
+
+interface FileUpdate<Change> extends WriteHooks<Change> {
   /** `content` is `null` if the file is missing. Throw to refuse the update. */
   computeChange(content: string | null): Change | Promise<Change>;
-  /** Runs before each write attempt; a rejection prevents the write. */
-  beforeWrite?(change: Change, previousContent: string | null): Promise<void>;
 }
 
 /**
@@ -50,6 +54,8 @@ async function writeWithRetries<Change extends { content: string }>(
 ): Promise<Change> {
   for (let attempt = 1; ; attempt++) {
     const content = await readTextIfExists(fs, path);
+    if (content === null) await assertVaultReachable(fs);
+    update.afterRead?.(path, content);
     const change = await update.computeChange(content);
     if (change.content === content) return change;
     await update.beforeWrite?.(change, content);
@@ -61,7 +67,7 @@ async function writeWithRetries<Change extends { content: string }>(
     } catch (error) {
       const isRace =
         hasErrorCode(error, 'conflict') ||
-        hasErrorCode(error, 'already_exists');
+        hasErrorCode(error, content === null ? 'already_exists' : 'not_found');
       if (!isRace || attempt === MAX_ATTEMPT_COUNT) throw error;
     }
   }

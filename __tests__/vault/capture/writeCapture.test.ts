@@ -1,7 +1,10 @@
 import { resolveDestination } from '../../../src/core/capture/destination';
 import { writeCapture } from '../../../src/vault/capture/writeCapture';
 import { undoNoteEdit } from '../../../src/vault/editNote';
-import { DEFAULT_CAPTURE_SETTINGS } from '../../../src/vault/settings/settingsSchema';
+import {
+  DEFAULT_CAPTURE_SETTINGS,
+  SETTINGS_PATH,
+} from '../../../src/vault/settings/settingsSchema';
 import { FakeClock, TODAY } from '../../../test/FakeClock';
 import { MemoryVaultFs } from '../../../test/MemoryVaultFs';
 
@@ -10,7 +13,11 @@ const DAILY_PATH = '2027-01-12.md';
 const PLAIN_NOTE = `## Tasks\n${LINE}\n`;
 
 function createVault(files = {}) {
-  return { id: 'vault', name: 'Vault', fs: new MemoryVaultFs(files) };
+  return {
+    id: 'vault',
+    name: 'Vault',
+    fs: new MemoryVaultFs({ [SETTINGS_PATH]: '{}', ...files }),
+  };
 }
 
 function writeLine(
@@ -25,7 +32,7 @@ function writeLine(
   return writeCapture(
     vault,
     { line: LINE, destination, dailyTemplatePath, time },
-    beforeWrite,
+    { beforeWrite },
   );
 }
 
@@ -82,7 +89,7 @@ test.each([
 ])('appends to a note whose path differs in %s', async (_name, storedPath) => {
   const vault = createVault({ [storedPath]: '' });
   await writeLine(vault, { mode: 'inbox', inboxPath: 'Caf\u00E9/Id\u00E9es' });
-  expect(vault.fs.getPaths()).toEqual([storedPath]);
+  expect(vault.fs.getPaths()).toEqual([SETTINGS_PATH, storedPath]);
   expect(vault.fs.getContent(storedPath)).toBe(`${LINE}\n`);
 });
 

@@ -138,3 +138,22 @@ test('any JSON is either refused or stable when saved and read again', () => {
     }),
   );
 });
+
+test('names in any letter case, plurals and numbers read as the clean values', () => {
+  const view = {
+    id: 1,
+    name: 2027,
+    conditions: [{ field: 'Tags', operator: 'includes', value: 2027 }],
+    sort: [{ key: 'Due' }, { key: 'futureKey' }],
+    groupBy: 'Folder',
+  };
+  expect(validateSettings({ views: [view] }).views).toMatchObject([
+    {
+      id: '1',
+      name: '2027',
+      conditions: [{ field: 'tag', value: '2027' }],
+      sort: [{ key: 'due' }, { key: 'futureKey' }],
+      groupBy: 'folder',
+    },
+  ]);
+});

@@ -1,3 +1,4 @@
+import { saveCapture } from '../../../src/engine/captureMethods';
 import { SETTINGS_PATH } from '../../../src/vault/settings/settingsSchema';
 import { VaultError } from '../../../src/vault/VaultError';
 import { drainQueue } from '../../../src/widgets/queue/drainQueue';
@@ -87,6 +88,42 @@ test('a queued Undo shows the open row and is applied later', async () => {
   ]);
   await drainWithAccess(widgets);
   expect(widgets.readNote()).toBe(note);
+});
+
+test('an Undo is applied after the clock was set back', async () => {
+  const widgets = await createTestWidgets({ note });
+  jest
+    .spyOn(widgets.vaultFs, 'replaceFile')
+    .mockRejectedValueOnce(new VaultError('io_error', NOTE_PATH));
+  await widgets.completeTask('Pay rent');
+  widgets.clock.advanceTime(-1000);
+  expect(await widgets.tapHeaderButton()).toEqual({ queuedCount: 0 });
+  expect(widgets.readNote()).toBe(note);
+});
+
+test('a capture that cannot be written blocks no tap on its note', async () => {
+  const capture = { mode: 'inbox', inboxPath: NOTE_PATH };
+  const widgets = await createTestWidgets({ note, settings: { capture } });
+  widgets.setAccess({ status: 'delegated' });
+  await saveCapture(widgets.environment, { sharedItem: null, text: 'Milk' });
+  widgets.setAccess({ status: 'ready', vault: widgets.vault });
+  const settings = JSON.parse(widgets.vaultFs.getContent(SETTINGS_PATH));
+  settings.capture.inboxPath = 'Missing/Inbox.md';
+  widgets.vaultFs.setContent(SETTINGS_PATH, JSON.stringify(settings));
+  await refreshChangedPaths(widgets.environment, null);
+  await widgets.completeTask('Pay rent');
+  expect(widgets.readNote()).toBe(completedNote);
+});
+
+test('a tap waits while the volume of the vault is unmounted', async () => {
+  const widgets = await createTestWidgets({ note });
+  widgets.vaultFs.removeAllEntries();
+  await widgets.completeTask('Pay rent');
+  widgets.clock.advanceTime(48 * HOUR_MS);
+  await drainQueue(widgets.environment);
+  widgets.vaultFs.setContent(NOTE_PATH, note);
+  await drainQueue(widgets.environment);
+  expect(widgets.readNote()).toBe(completedNote);
 });
 
 describe('a failed write', () => {

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { saveCapture } from '../../../src/engine/captureMethods';
+import { VaultError } from '../../../src/vault/VaultError';
 import { handleTap } from '../../../src/widgets/handleTap';
 import {
   CLAIM_TIMEOUT_MS,
@@ -144,6 +145,77 @@ describe('a process that is killed', () => {
     const { widgets, editedNote } = await killAtWrite('capture');
     expect(widgets.readNote()).toBe(editedNote);
   });
+});
+
+describe('a capture whose process is killed', () => {
+  /** Kills the process before or after its write, edits the note, and recovers. */
+  async function recoverCapture(initialNote, hasWritten, editNote) {
+    const widgets = await createTestWidgets({
+      note: initialNote,
+      settings: inboxSettings,
+    });
+    await new Promise(resolve => {
+      const process = createProcess(widgets, name => {
+        const isKilled = hasWritten
+          ? widgets.readNote() !== initialNote
+          : name === 'replaceFile';
+        if (isKilled) return new Promise(() => resolve());
+      });
+      saveCapture(process, { sharedItem: null, text: 'Buy milk' });
+    });
+    widgets.vaultFs.setContent(NOTE_PATH, editNote(widgets.readNote()));
+    widgets.clock.advanceTime(CLAIM_TIMEOUT_MS);
+    await drainQueue(widgets.environment);
+    return widgets.readNote();
+  }
+
+  test.each(['- [ ] Buy milk\n', '- [ ] Buy milk and eggs\n'])(
+    'is not mistaken for the older line %j',
+    async line => {
+      expect(
+        await recoverCapture(line, false, content => `# Edited\n${content}`),
+      ).toBe(`# Edited\n${line}- [ ] Buy milk\n`);
+    },
+  );
+
+  test('is not added again after it was completed', async () => {
+    expect(
+      await recoverCapture('', true, content => content.replace('[ ]', '[x]')),
+    ).toBe('- [x] Buy milk\n');
+  });
+});
+
+test('a suspended write is not repeated after a failed takeover', async () => {
+  const { widgets, circleTap } = await createRecurringWidgets();
+  const failingProcess = createProcess(widgets, (name, path) => {
+    if (name === 'replaceFile') throw new VaultError('disk_full', path);
+  });
+  const suspendedProcess = createProcess(widgets, async name => {
+    if (name !== 'replaceFile') return;
+    widgets.clock.advanceTime(CLAIM_TIMEOUT_MS);
+    await drainQueue(failingProcess);
+  });
+  await handleTap(suspendedProcess, getPayload(circleTap));
+  await drainQueue(widgets.environment);
+  expect(widgets.readNote()).toBe(completedNote);
+});
+
+test('a failure at any step of a tap applies it once, or rejects the tap', async () => {
+  for (let faultIndex = 0, hasFailed = true; hasFailed; faultIndex++) {
+    const { widgets, circleTap } = await createRecurringWidgets();
+    let callCount = 0;
+    const process = createProcess(widgets, (_, path) => {
+      if (callCount++ === faultIndex) throw new VaultError('io_error', path);
+    });
+    const allowedNotes = await handleTap(process, getPayload(circleTap)).then(
+      () => [completedNote],
+      () => [note, completedNote],
+    );
+    hasFailed = callCount > faultIndex;
+    widgets.clock.advanceTime(CLAIM_TIMEOUT_MS);
+    await drainQueue(widgets.environment);
+    expect(allowedNotes).toContain(widgets.readNote());
+  }
 });
 
 describe('concurrent processes', () => {

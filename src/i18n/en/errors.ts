@@ -10,7 +10,8 @@ export const errors = {
   permission_denied: 'Checkline doesn’t have permission to use “{{path}}”.',
   disk_full: 'This device is out of storage. Free up some space and try again.',
   io_error: '“{{path}}” couldn’t be read or saved. Try again.',
-  vault_unreachable: 'Your vault folder can’t be reached right now.',
+  vault_unreachable:
+    'Your vault folder can’t be reached right now, or is empty. If this lasts, choose it again in Settings.',
   task_changed: 'Task changed — refresh',
   invalid_date: 'That date doesn’t exist. Pick another one.',
   undo_conflict: 'Can’t undo: the task has been edited since.',

@@ -3,7 +3,8 @@ import type { CaptureDestination } from '../../core/capture/types';
 import { assertNoteSize } from '../../core/limits';
 import { getParentPath } from '../../core/paths';
 import { createNoteEdit, type NoteEdit } from '../../core/tasks/noteEdit';
-import { updateFile, type FileUpdate } from '../updateFile';
+import { assertVaultReachable } from '../readText';
+import { updateFile, type WriteHooks } from '../updateFile';
 import { VaultError } from '../VaultError';
 import type { Vault } from '../VaultFs';
 import {
@@ -40,6 +41,7 @@ async function locateDestination(
     fs,
     destination.path,
   );
+  if (existingNameCount === 0) await assertVaultReachable(fs);
   const names = path.split('/');
   const directoryDepth = destination.directory
     .split('/')
@@ -59,7 +61,7 @@ async function locateDestination(
 export async function writeCapture(
   vault: Vault,
   { line, destination, dailyTemplatePath, time }: CaptureRequest,
-  beforeWrite?: FileUpdate<CaptureChange>['beforeWrite'],
+  hooks?: WriteHooks<CaptureChange>,
 ): Promise<CaptureChange> {
   const { path, isParentMissing } = await locateDestination(vault, destination);
   const { heading, dailyDate: date } = destination;
@@ -85,6 +87,6 @@ export async function writeCapture(
       const edit = createNoteEdit(base.content, content);
       return { path, content, edit, templateProblem: base.templateProblem };
     },
-    beforeWrite,
+    ...hooks,
   });
 }

@@ -1,6 +1,6 @@
 import { MAX_NOTE_SIZE } from '../../core/limits';
 import type { TaskContext } from '../../core/tasks/types';
-import { readTextIfExists } from '../readText';
+import { assertVaultReachable, readTextIfExists } from '../readText';
 import type { NoteFile } from '../scan/listNotes';
 import { toVaultError, type VaultErrorCode } from '../VaultError';
 import type { VaultFs } from '../VaultFs';
@@ -49,7 +49,10 @@ export async function readIndexedNote(
   }
   try {
     const content = await readTextIfExists(fs, path);
-    if (content === null) return null;
+    if (content === null) {
+      await assertVaultReachable(fs);
+      return null;
+    }
     const batches = createBatches(path, content, context);
     return { path, stamp, batches };
   } catch (error) {

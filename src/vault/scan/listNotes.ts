@@ -77,10 +77,12 @@ export async function listNotes(
   if (directory.split('/').length > MAX_DIRECTORY_DEPTH) {
     throw new VaultError('directory_too_deep', directory);
   }
-  try {
+  if (directory !== '') {
     return toListing(directory, await listDirectoryIfExists(fs, directory));
+  }
+  try {
+    return toListing('', await fs.listDirectory(''));
   } catch (cause) {
-    if (directory !== '') throw cause;
     throw new VaultError('vault_unreachable', '', { cause });
   }
 }

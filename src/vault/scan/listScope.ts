@@ -7,7 +7,7 @@ import {
 import {
   getScopeState,
   isDirectoryInScope,
-  toScopePath,
+  toPathKey,
   type Scope,
 } from '../scope';
 import type { VaultProblem } from '../VaultError';
@@ -29,7 +29,7 @@ export interface ScopeListing {
 
 function toComparablePath(path: string): string {
   const name = resolvePlaceholderName(getBaseName(path));
-  return toScopePath(joinPath(getParentPath(path), name));
+  return toPathKey(joinPath(getParentPath(path), name));
 }
 
 /**
@@ -44,7 +44,7 @@ export async function listScope(
 ): Promise<ScopeListing> {
   const targets = changedPaths?.map(toComparablePath) ?? [''];
   function isAffected(directory: string): boolean {
-    const path = toScopePath(directory);
+    const path = toPathKey(directory);
     return targets.some(
       target =>
         isWithinDirectory(path, target) || isWithinDirectory(target, path),
@@ -58,11 +58,13 @@ export async function listScope(
       isAffected(directory) &&
       !shouldStop?.(),
   );
-  const listedPaths = new Set(listings.map(({ path }) => toScopePath(path)));
+  const listedPaths = new Set(listings.map(({ path }) => toPathKey(path)));
   const isUnlistable = (path: string) =>
-    problems.some(problem => isWithinDirectory(path, problem.path));
+    problems.some(problem =>
+      isWithinDirectory(toPathKey(path), toPathKey(problem.path)),
+    );
   const missingDirectories = scope.includeFolders
-    .filter(path => !listedPaths.has(path) && !isUnlistable(path))
+    .filter(path => !listedPaths.has(toPathKey(path)) && !isUnlistable(path))
     .filter(path => isDirectoryInScope(scope, path) && isAffected(path))
     .map((path): VaultProblem => ({ code: 'directory_not_found', path }));
 

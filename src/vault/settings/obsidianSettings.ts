@@ -38,7 +38,7 @@ const statusList = ignoreInvalid(
   z.array(
     ignoreInvalid(
       z.object({
-        symbol: z.string().check(z.minLength(1)),
+        symbol: z.string().check(z.regex(/^.$/u)),
         name: z.string(),
         type: z.catch(z.enum(STATUS_TYPES), 'TODO'),
       }),

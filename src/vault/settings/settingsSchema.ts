@@ -1,7 +1,12 @@
 import * as z from 'zod/mini';
 import type { CaptureSettings } from '../../core/capture/types';
 import type { TaskFormat } from '../../core/tasks/types';
-import { CONDITION_OPERATORS, type View } from '../../core/views/types';
+import { CONDITION_SORT_KEYS } from '../../core/views/conditionOrder';
+import {
+  CONDITION_FIELDS,
+  CONDITION_OPERATORS,
+  type View,
+} from '../../core/views/types';
 import { parseJson } from '../json';
 import { normalizePath } from '../../core/paths';
 import type { Scope } from '../scope';
@@ -49,7 +54,14 @@ function createKeywordSchema<const Keyword extends string>(
   return z.pipe(z.string().check(z.trim(), z.toLowerCase()), z.enum(keywords));
 }
 
-const trimmedText = z.string().check(z.trim());
+/** Accepts any letter case and the plural. Other text may be a newer release's name. */
+function normalizeName(names: readonly string[], text: string): string {
+  const lowerCaseText = text.toLowerCase();
+  return names.find(name => [name, `${name}s`].includes(lowerCaseText)) ?? text;
+}
+
+const textOrNumber = convert(z.union([z.string(), z.number()]), String);
+const trimmedText = z.pipe(textOrNumber, z.string().check(z.trim()));
 const optionalText = convert(z.nullish(trimmedText), text => text || null);
 const vaultPathText = trimmedText.check(
   z.refine(text => normalizePath(text) !== null),
@@ -57,16 +69,16 @@ const vaultPathText = trimmedText.check(
 const vaultPath = convert(vaultPathText, text => normalizePath(text) ?? '');
 
 const conditionSchema = z.looseObject({
-  field: trimmedText,
+  field: convert(trimmedText, text => normalizeName(CONDITION_FIELDS, text)),
   operator: createKeywordSchema(CONDITION_OPERATORS),
   value: withDefault(
-    z.union([z.string(), z.tuple([z.string(), z.string()])]),
+    z.union([textOrNumber, z.tuple([z.string(), z.string()])]),
     '',
   ),
 });
 
 const sortRuleSchema = z.looseObject({
-  key: trimmedText,
+  key: convert(trimmedText, text => normalizeName(CONDITION_SORT_KEYS, text)),
   dir: withDefault(createKeywordSchema(['asc', 'desc']), 'asc'),
 });
 
@@ -79,7 +91,10 @@ const viewSchema = z.pipe(
     conditions: withDefault(z.array(conditionSchema), []),
     query: z._default(z.nullable(z.string()), null),
     sort: withDefault(z.array(sortRuleSchema), []),
-    groupBy: optionalText,
+    groupBy: convert(
+      optionalText,
+      text => text && normalizeName(CONDITION_SORT_KEYS, text),
+    ),
   }),
   z.transform((view): View => ({
     ...view,

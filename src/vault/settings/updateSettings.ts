@@ -51,6 +51,8 @@ export async function setUpSettings(
 ): Promise<VaultConfig | null> {
   const { problem } = await readSettingsFile(environment.vault.fs);
   if (problem === null || problem.code === 'settings_missing') {
+    // Until it has an entry, an empty directory counts as unreachable.
+    await environment.vault.fs.createDirectory(SETTINGS_DIRECTORY);
     await updateSettings(environment.vault, baseSettings, applyChange);
   }
   return refreshConfig(

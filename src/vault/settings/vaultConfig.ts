@@ -2,7 +2,7 @@ import type { IsoDate } from '../../core/dates/types';
 import type { TaskContext, TasksPluginOptions } from '../../core/tasks/types';
 import type { AppGroupStore } from '../AppGroupStore';
 import { parseJson } from '../json';
-import { readTextIfExists } from '../readText';
+import { assertVaultReachable, readTextIfExists } from '../readText';
 import { readCacheEntry, updateEntry } from '../updateEntry';
 import type { VaultEnvironment } from '../VaultEnvironment';
 import { toVaultProblem, type VaultProblem } from '../VaultError';
@@ -80,9 +80,9 @@ export async function readSettingsFile(
   }
 }
 
-function hasRootEntries(fs: VaultFs): Promise<boolean> {
-  return fs.listDirectory('').then(
-    entries => entries.length > 0,
+function isVaultReachable(fs: VaultFs): Promise<boolean> {
+  return assertVaultReachable(fs).then(
+    () => true,
     () => false,
   );
 }
@@ -105,7 +105,7 @@ export async function refreshConfig(
       readDailyNoteSettings(vault.fs).catch(() => null),
     ]);
     // In an unreachable vault every file seems deleted, the plugin's too.
-    if (lastGood && file.problem && !(await hasRootEntries(vault.fs))) {
+    if (lastGood && file.problem && !(await isVaultReachable(vault.fs))) {
       return { content: null, config: lastGood };
     }
     const settings = file.settings ?? fallbackSettings ?? lastGood?.settings;

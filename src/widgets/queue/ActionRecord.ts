@@ -1,7 +1,12 @@
 import type { AppGroupStore } from '../../vault/AppGroupStore';
 import { parseJson } from '../../vault/json';
 import { readCacheEntry, updateEntry } from '../../vault/updateEntry';
-import { pendingActionSchema, type PendingAction } from './PendingAction';
+import {
+  isUndoOf,
+  pendingActionSchema,
+  type PendingAction,
+  type UndoAction,
+} from './PendingAction';
 
 const QUEUE_DIRECTORY = 'widgets/actions';
 const FILE_EXTENSION = '.json';
@@ -56,6 +61,15 @@ export class ActionRecord {
     }
     return isReplaced;
   }
+}
+
+/** `null` if the target is deleted, or replaced by a later tap. */
+export async function readUndoTarget(
+  store: AppGroupStore,
+  undo: UndoAction,
+): Promise<ActionRecord | null> {
+  const record = await ActionRecord.read(store, undo.payload.targetId);
+  return record && isUndoOf(undo, record.action) ? record : null;
 }
 
 /** The records of every vault, oldest first. */

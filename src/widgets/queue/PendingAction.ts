@@ -26,6 +26,8 @@ const journalSchema = z.object({
       hasUnreadableRecurrence: z.boolean(),
     }),
   ),
+  /** Present for a capture: how many tasks had its text before the write. */
+  equalTaskCount: z.optional(z.number()),
   /** Present for a capture that created its daily note without the template. */
   templateProblem: z.optional(z.custom<TemplateProblem>()),
 });
@@ -63,7 +65,8 @@ export const pendingActionSchema = z.union([
   z.object({
     ...commonShape,
     kind: z.literal('undo'),
-    payload: z.object({ targetId: z.string() }),
+    // A tap after an Undo reuses the id, so the time identifies the target too.
+    payload: z.object({ targetId: z.string(), targetCreatedAt: z.number() }),
   }),
   z.object({
     ...commonShape,
@@ -107,6 +110,16 @@ export function isUndoable(action: PendingTaskAction, time: number): boolean {
   return hasEffect && time < getUndoEndTime(action);
 }
 
+export function isUndoOf(
+  { payload }: UndoAction,
+  target: PendingAction,
+): boolean {
+  return (
+    payload.targetId === target.id &&
+    payload.targetCreatedAt === target.createdAt
+  );
+}
+
 export function hasQueuedUndo(
   actions: PendingAction[],
   target: PendingAction,
@@ -115,6 +128,6 @@ export function hasQueuedUndo(
     action =>
       action.kind === 'undo' &&
       action.state === 'queued' &&
-      action.payload.targetId === target.id,
+      isUndoOf(action, target),
   );
 }

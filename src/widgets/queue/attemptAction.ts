@@ -1,54 +1,24 @@
-import { hashText } from '../../core/hash';
 import { indexNote } from '../../vault/index/indexNote';
 import { readTextIfExists } from '../../vault/readText';
 import type { VaultConfig } from '../../vault/settings/vaultConfig';
 import type { VaultEnvironment } from '../../vault/VaultEnvironment';
 import {
+  isTransientProblem,
   toVaultProblem,
-  VaultError,
-  type VaultErrorCode,
   type VaultProblem,
 } from '../../vault/VaultError';
-import type { VaultFs } from '../../vault/VaultFs';
-import { ActionRecord } from './ActionRecord';
-import type { PendingAction } from './PendingAction';
+import { readUndoTarget, type ActionRecord } from './ActionRecord';
+import { hasJournaledWrite } from './journal';
+import type { Journal, PendingAction } from './PendingAction';
 import { writeAction } from './writeAction';
 
 const RETRY_DURATION_MS = 24 * 60 * 60_000;
 
-const TRANSIENT_ERROR_CODES: VaultErrorCode[] = [
-  'conflict',
-  'already_exists',
-  'not_downloaded',
-  'permission_denied',
-  'disk_full',
-  'io_error',
-];
-
 /** Another process applied, claimed or cancelled the action meanwhile. */
 class ConcurrentUpdateError extends Error {}
 
-/** Whether an interrupted attempt wrote the note. Rejects if that is unknown. */
-async function isAlreadyWritten(
-  fs: VaultFs,
-  action: PendingAction,
-): Promise<boolean> {
-  const { journal, path } = action;
-  if (journal === null) return false;
-  const content = await readTextIfExists(fs, path);
-  const contentHash = content === null ? null : hashText(content);
-  if (contentHash === journal.afterContentHash) return true;
-  if (contentHash === journal.beforeContentHash) return false;
-  // Refusing a capture would lose the user's text.
-  if (action.kind === 'capture') {
-    return content?.includes(action.payload.line) ?? false;
-  }
-  throw new VaultError('task_changed', path);
-}
-
-export function isTransientProblem({ code }: VaultProblem): boolean {
-  return TRANSIENT_ERROR_CODES.includes(code);
-}
+/** The note has the write of an earlier attempt. */
+class AlreadyWrittenError extends Error {}
 
 /** A capture is never refused: it has no row to show the refusal on. */
 function shouldRetry(
@@ -58,6 +28,7 @@ function shouldRetry(
 ) {
   return (
     action.kind === 'capture' ||
+    problem.code === 'vault_unreachable' ||
     (isTransientProblem(problem) && time - action.createdAt < RETRY_DURATION_MS)
   );
 }
@@ -68,25 +39,32 @@ async function writeWithJournal(
   record: ActionRecord,
 ): Promise<void> {
   const { action } = record;
-  if (await isAlreadyWritten(environment.vault.fs, action)) return;
-  await writeAction(
-    {
-      ...environment,
-      config,
-      async storeJournal(path, journal) {
-        const hasEarlierAttemptWritten =
-          journal.beforeContentHash === action.journal?.afterContentHash;
-        const claimedAt = environment.clock.getTime();
-        if (
-          hasEarlierAttemptWritten ||
-          !(await record.update({ path, journal, claimedAt }))
-        ) {
-          throw new ConcurrentUpdateError(`Action "${action.id}" has changed`);
-        }
-      },
-    },
-    action,
-  );
+  // A suspended process can finish its write at any time, so each read is checked.
+  function afterRead(path: string, content: string | null) {
+    if (path === action.path && hasJournaledWrite(action, content)) {
+      throw new AlreadyWrittenError(`Action "${action.id}" is already written`);
+    }
+  }
+  async function storeJournal(path: string, journal: Journal) {
+    const claimedAt = environment.clock.getTime();
+    if (!(await record.update({ path, journal, claimedAt }))) {
+      throw new ConcurrentUpdateError(`Action "${action.id}" has changed`);
+    }
+  }
+
+  try {
+    // The settings may name another destination than the earlier attempt had.
+    if (action.kind === 'capture' && action.journal !== null) {
+      const { fs } = environment.vault;
+      afterRead(action.path, await readTextIfExists(fs, action.path));
+    }
+    await writeAction(
+      { ...environment, config, afterRead, storeJournal },
+      action,
+    );
+  } catch (error) {
+    if (!(error instanceof AlreadyWrittenError)) throw error;
+  }
 }
 
 async function markApplied(
@@ -98,10 +76,7 @@ async function markApplied(
   // The note is written; the next scan repairs an index update that fails.
   await indexNote(environment, config, action.path).catch(() => undefined);
   if (action.kind === 'undo') {
-    const target = await ActionRecord.read(
-      environment.appGroupStore,
-      action.payload.targetId,
-    );
+    const target = await readUndoTarget(environment.appGroupStore, action);
     if (target?.action.state === 'applied') {
       await target.update({ state: 'undone' });
     }
@@ -123,13 +98,13 @@ export async function attemptAction(
     const { action } = record;
     const problem = toVaultProblem(error, action.path);
     // A write that ends with `io_error`, such as a timeout, may have happened.
-    const isUnwritten =
-      action.journal !== earlierJournal && problem.code !== 'io_error';
+    const journal =
+      problem.code === 'io_error' ? action.journal : earlierJournal;
     const canRetry = shouldRetry(action, problem, environment.clock.getTime());
     await record.update({
       state: canRetry ? 'queued' : 'refused',
       claimedAt: null,
-      journal: isUnwritten ? null : action.journal,
+      journal,
       problem,
     });
     return;

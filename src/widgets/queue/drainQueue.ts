@@ -8,6 +8,7 @@ import type { WidgetEnvironment } from '../WidgetEnvironment';
 import { readActionRecords, type ActionRecord } from './ActionRecord';
 import { attemptAction } from './attemptAction';
 import { deleteOldActions } from './deleteOldActions';
+import { isTaskAction, type PendingAction } from './PendingAction';
 
 /** After this long, the process that claimed an action is taken to have crashed. */
 export const CLAIM_TIMEOUT_MS = 10_000;
@@ -31,10 +32,15 @@ function isClaimed({ action: { claimedAt } }: ActionRecord, time: number) {
 }
 
 /**
- * Attempts each record in order, and resolves to the number that left the queue.
- * An action that stays queued blocks later ones on its note, because they would
- * change the content that its journal is compared with.
+ * A queued action blocks later ones on its note, which would change the content
+ * that its journal is compared with. Until its write begins, a capture does not,
+ * because it can wait indefinitely, nor does an undo, which waits for its target.
  */
+function isBlocking(action: PendingAction): boolean {
+  return isTaskAction(action) || action.journal !== null;
+}
+
+/** Attempts each record in order, and resolves to the number that left the queue. */
 async function attemptActions(
   environment: VaultEnvironment,
   config: VaultConfig,
@@ -47,8 +53,9 @@ async function attemptActions(
     if (!isClaimed(record, environment.clock.getTime())) {
       await attemptAction(environment, config, record);
     }
-    if (record.action.state === 'queued') blockedPaths.add(record.action.path);
-    else changedCount++;
+    const { action } = record;
+    if (action.state !== 'queued') changedCount++;
+    else if (isBlocking(action)) blockedPaths.add(action.path);
   }
   return changedCount;
 }

@@ -9,8 +9,14 @@ import {
   isTaskAction,
   isUndoable,
   type CaptureAction,
+  type PendingAction,
   type TaskCommand,
 } from './PendingAction';
+
+/** A refusal with a journal follows an interrupted write, which may have happened. */
+function isUnresolved({ state, journal }: PendingAction): boolean {
+  return state === 'queued' || (state === 'refused' && journal !== null);
+}
 
 /**
  * The id derives from the rendered row, so a double tap is one action. After
@@ -39,7 +45,7 @@ export async function enqueueTaskAction(
       kind: command.kind,
       payload: { command, task, today: toIsoDate(createdAt) },
     },
-    ({ state }) => state === 'queued' || state === 'applied',
+    action => action.state === 'applied' || isUnresolved(action),
   );
 }
 
@@ -60,15 +66,15 @@ export async function enqueueUndo(
     appGroupStore,
     {
       ...INITIAL_PROGRESS,
-      id: `undo-${targetId}`,
+      id: `undo-${targetId}-${target.createdAt}`,
       vaultId: target.vaultId,
       path: target.path,
       paneKey: target.paneKey,
       createdAt,
       kind: 'undo',
-      payload: { targetId },
+      payload: { targetId, targetCreatedAt: target.createdAt },
     },
-    ({ state }) => state === 'queued',
+    isUnresolved,
   );
 }
 

@@ -1,5 +1,4 @@
 import { resolveDestination } from '../../core/capture/destination';
-import { hashText } from '../../core/hash';
 import { writeCapture } from '../../vault/capture/writeCapture';
 import { undoNoteEdit, writeTaskAction } from '../../vault/editNote';
 import {
@@ -8,7 +7,8 @@ import {
 } from '../../vault/settings/vaultConfig';
 import type { VaultEnvironment } from '../../vault/VaultEnvironment';
 import { VaultError } from '../../vault/VaultError';
-import { ActionRecord } from './ActionRecord';
+import { readUndoTarget } from './ActionRecord';
+import { countEqualTasks, createJournal } from './journal';
 import type {
   CaptureAction,
   Journal,
@@ -19,20 +19,9 @@ import type {
 
 interface WriteContext extends VaultEnvironment {
   config: VaultConfig;
+  afterRead: (path: string, content: string | null) => void;
   /** Runs before each write attempt; a rejection prevents the write. */
   storeJournal(path: string, journal: Journal): Promise<void>;
-}
-
-function createJournal(
-  previousContent: string | null,
-  content: string,
-): Journal {
-  return {
-    beforeContentHash:
-      previousContent === null ? null : hashText(previousContent),
-    afterContentHash: hashText(content),
-    change: null,
-  };
 }
 
 async function writeTaskChange(
@@ -47,15 +36,18 @@ async function writeTaskChange(
       action: command,
       context: createTaskContext(context.config, today),
     },
-    async ({ edit, nextOccurrenceDate, warning }) => {
-      if (edit === null) return;
-      const { beforeContentHash, afterContentHash } = edit;
-      const hasUnreadableRecurrence = warning === 'unreadable_recurrence';
-      await context.storeJournal(path, {
-        beforeContentHash,
-        afterContentHash,
-        change: { edit, nextOccurrenceDate, hasUnreadableRecurrence },
-      });
+    {
+      afterRead: context.afterRead,
+      async beforeWrite({ edit, nextOccurrenceDate, warning }) {
+        if (edit === null) return;
+        const { beforeContentHash, afterContentHash } = edit;
+        const hasUnreadableRecurrence = warning === 'unreadable_recurrence';
+        await context.storeJournal(path, {
+          beforeContentHash,
+          afterContentHash,
+          change: { edit, nextOccurrenceDate, hasUnreadableRecurrence },
+        });
+      },
     },
   );
 }
@@ -63,35 +55,48 @@ async function writeTaskChange(
 /** Writes nothing for a target that was refused or is already undone. */
 async function writeUndo(
   context: WriteContext,
-  { path, payload }: UndoAction,
+  action: UndoAction,
 ): Promise<void> {
-  const record = await ActionRecord.read(
-    context.appGroupStore,
-    payload.targetId,
-  );
+  const { path } = action;
+  const record = await readUndoTarget(context.appGroupStore, action);
   const edit = record?.action.journal?.change?.edit;
   if (record?.action.state === 'queued') throw new VaultError('conflict', path);
   if (record?.action.state !== 'applied' || !edit) return;
-  await undoNoteEdit(context.vault, { path, edit }, (change, previousContent) =>
-    context.storeJournal(path, createJournal(previousContent, change.content)),
+  await undoNoteEdit(
+    context.vault,
+    { path, edit },
+    {
+      afterRead: context.afterRead,
+      beforeWrite: (change, previousContent) =>
+        context.storeJournal(
+          path,
+          createJournal(previousContent, change.content),
+        ),
+    },
   );
 }
 
 async function writeCapturedLine(
   context: WriteContext,
-  { path, createdAt, payload: { line, today } }: CaptureAction,
+  action: CaptureAction,
 ): Promise<void> {
+  const { path, createdAt, payload } = action;
+  const { line, today } = payload;
   const { settings, dailyTemplatePath } = context.config;
   const { destination } = resolveDestination(settings.capture, today);
   if (destination === null) throw new VaultError('invalid_path', path);
   await writeCapture(
     context.vault,
     { line, destination, dailyTemplatePath, time: createdAt },
-    (change, previousContent) =>
-      context.storeJournal(change.path, {
-        ...createJournal(previousContent, change.content),
-        templateProblem: change.templateProblem ?? undefined,
-      }),
+    {
+      afterRead: context.afterRead,
+      beforeWrite: (change, previousContent) =>
+        context.storeJournal(change.path, {
+          ...createJournal(previousContent, change.content),
+          equalTaskCount: countEqualTasks(action, change.content) - 1,
+          templateProblem: change.templateProblem ?? undefined,
+        }),
+    },
   );
 }
 

@@ -4,24 +4,17 @@ import {
   getWeekdayIndex,
 } from '../core/dates/isoDate';
 import type { IsoDate } from '../core/dates/types';
-import { i18n, t } from './index';
+import { t } from './index';
 
 type NameLength = 'long' | 'short';
 
 /** Within this many days, a weekday alone names one date. */
 const WEEKDAY_LABEL_DAY_COUNT = 6;
 
-const nameListCache = new Map<string, readonly string[]>();
-
-/** Cached, because i18next translates every name of a list on each call. */
 function getNameList(
   key: 'months' | 'shortMonths' | 'weekdays' | 'shortWeekdays',
 ): readonly string[] {
-  const cacheKey = `${i18n.language}:${key}`;
-  const names =
-    nameListCache.get(cacheKey) ?? t(`dates.${key}`, { returnObjects: true });
-  nameListCache.set(cacheKey, names);
-  return names;
+  return t(`dates.${key}`, { returnObjects: true });
 }
 
 /** Monday first. */

@@ -1,13 +1,11 @@
+import {
+  getBaseName,
+  getParentPath,
+  getPlaceholderName,
+  joinPath,
+} from '../src/core/paths';
 import { VaultError } from '../src/vault/VaultError';
 import type { DirectoryEntry, VaultFs } from '../src/vault/VaultFs';
-
-function splitPath(path: string) {
-  const separatorIndex = path.lastIndexOf('/');
-  return {
-    parent: path.slice(0, Math.max(separatorIndex, 0)),
-    name: path.slice(separatorIndex + 1),
-  };
-}
 
 /** An in-memory vault. The synchronous methods act as an outside editor. */
 export class MemoryVaultFs implements VaultFs {
@@ -33,7 +31,7 @@ export class MemoryVaultFs implements VaultFs {
   }
 
   setContent(path: string, content: string): void {
-    this.addDirectory(splitPath(path).parent);
+    this.addDirectory(getParentPath(path));
     this.files.set(path, { content, modifiedAt: ++this.writeCount });
   }
 
@@ -52,14 +50,14 @@ export class MemoryVaultFs implements VaultFs {
     if (!this.directories.has(path)) throw new VaultError('not_found', path);
     const entries: DirectoryEntry[] = [];
     for (const directory of this.directories) {
-      const { parent, name } = splitPath(directory);
-      if (parent === path && name !== '') {
+      const name = getBaseName(directory);
+      if (getParentPath(directory) === path && name !== '') {
         entries.push({ name, kind: 'directory', size: 0, modifiedAt: 0 });
       }
     }
     for (const [filePath, { content, modifiedAt }] of this.files) {
-      const { parent, name } = splitPath(filePath);
-      if (parent === path) {
+      const name = getBaseName(filePath);
+      if (getParentPath(filePath) === path) {
         entries.push({ name, kind: 'file', size: content.length, modifiedAt });
       }
     }
@@ -81,8 +79,11 @@ export class MemoryVaultFs implements VaultFs {
   }
 
   async createFile(path: string, content: string): Promise<void> {
-    const { parent, name } = splitPath(path);
-    const placeholderPath = `${parent && `${parent}/`}.${name}.icloud`;
+    const parent = getParentPath(path);
+    const placeholderPath = joinPath(
+      parent,
+      getPlaceholderName(getBaseName(path)),
+    );
     if (!this.directories.has(parent)) throw new VaultError('not_found', path);
     if (this.files.has(path)) throw new VaultError('already_exists', path);
     if (this.files.has(placeholderPath))
@@ -103,6 +104,6 @@ export class MemoryVaultFs implements VaultFs {
   private addDirectory(path: string): void {
     if (this.directories.has(path)) return;
     this.directories.add(path);
-    this.addDirectory(splitPath(path).parent);
+    this.addDirectory(getParentPath(path));
   }
 }

@@ -3,13 +3,7 @@ import { previewCapture } from '../src/core/capture/previewCapture';
 import type { CaptureDraft } from '../src/core/capture/types';
 import type { TaskContext } from '../src/core/tasks/types';
 import { DEFAULT_CAPTURE_SETTINGS } from '../src/vault/settings/settingsSchema';
-import { TODAY } from './FakeClock';
-
-export const CAPTURE_CONTEXT: TaskContext = {
-  globalFilter: null,
-  defaultFormat: 'emoji',
-  today: TODAY,
-};
+import { TASK_CONTEXT } from './taskContext';
 
 export function createTypedDraft(text: string): CaptureDraft {
   return { ...EMPTY_DRAFT, text };
@@ -21,7 +15,7 @@ export function previewDraft(
   context: Partial<TaskContext> = {},
 ) {
   return previewCapture(draft, DEFAULT_CAPTURE_SETTINGS, {
-    ...CAPTURE_CONTEXT,
+    ...TASK_CONTEXT,
     ...context,
   });
 }

@@ -1,3 +1,5 @@
+import { draftChanged } from '../src/store/captureSlice';
+import { saveCapture } from '../src/store/captureThunks';
 import { createAppStore, type AppStore } from '../src/store/createStore';
 import { refreshVault } from '../src/store/refreshVault';
 import {
@@ -8,6 +10,8 @@ import {
 import { chooseVault, startApp } from '../src/store/sessionThunks';
 import { selectViews } from '../src/store/settingsSlice';
 import { selectAllTasks } from '../src/store/taskSelectors';
+import { performTaskAction } from '../src/store/taskThunks';
+import { createTypedDraft } from './captureBuilders';
 import {
   createTestServices,
   type TestDeviceOptions,
@@ -63,4 +67,16 @@ export function getTask(store: AppStore, text: string) {
   );
   if (!task) throw new Error(`No task has the text "${text}"`);
   return task;
+}
+
+export function completeTask(store: AppStore, text: string) {
+  const task = getTask(store, text);
+  return store.dispatch(
+    performTaskAction({ task, action: { kind: 'complete' } }),
+  );
+}
+
+export function captureTask(store: AppStore, text: string) {
+  store.dispatch(draftChanged(createTypedDraft(text)));
+  return store.dispatch(saveCapture({}));
 }

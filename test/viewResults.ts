@@ -5,19 +5,14 @@ import { createView } from '../src/core/views/templates';
 import type { View } from '../src/core/views/types';
 import { formatGroupLabel } from '../src/i18n/viewLabels';
 import { TODAY } from './FakeClock';
+import { TASK_CONTEXT } from './taskContext';
 
 /** Lines by path, or the lines of one note. */
 export type NoteLines = Record<string, string[]> | string[];
 /** A string is a query. */
 export type ViewDefinition = string | Partial<View>;
 
-export const VIEW_CONTEXT: TaskContext = {
-  globalFilter: null,
-  defaultFormat: 'emoji',
-  today: TODAY,
-};
-
-export function parseNotes(notes: NoteLines, context = VIEW_CONTEXT) {
+export function parseNotes(notes: NoteLines, context = TASK_CONTEXT) {
   const linesByPath = Array.isArray(notes) ? { 'Note.md': notes } : notes;
   return Object.entries(linesByPath).flatMap(([path, lines]) =>
     parseNote(path, lines.join('\n'), context),
@@ -37,7 +32,7 @@ export function evaluateNotes(
   notes: NoteLines,
   options: Partial<TaskContext> = {},
 ) {
-  const context = { ...VIEW_CONTEXT, ...options };
+  const context = { ...TASK_CONTEXT, ...options };
   const tasks = parseNotes(notes, context);
   return evaluateView(createTestView(definition), tasks, context);
 }

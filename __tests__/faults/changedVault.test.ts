@@ -2,19 +2,18 @@ import {
   selectCaptureError,
   selectOutOfScopeDirectory,
 } from '../../src/store/captureSelectors';
-import { draftChanged } from '../../src/store/captureSlice';
-import { saveCapture, undoCapture } from '../../src/store/captureThunks';
+import { undoCapture } from '../../src/store/captureThunks';
 import { selectNotice } from '../../src/store/feedbackSlice';
 import { refreshVault } from '../../src/store/refreshVault';
 import { deleteView } from '../../src/store/settingsThunks';
 import { selectNoteProblems } from '../../src/store/taskSelectors';
-import { performTaskAction, undoLastChange } from '../../src/store/taskThunks';
+import { undoLastChange } from '../../src/store/taskThunks';
 import { SETTINGS_PATH } from '../../src/vault/settings/settingsSchema';
-import { createTypedDraft } from '../../test/captureBuilders';
 import {
   completeSetup,
   createReadyStore,
-  getTask,
+  captureTask,
+  completeTask,
   getTaskTexts,
   getViewNames,
 } from '../../test/createTestStore';
@@ -23,18 +22,6 @@ import { failPath, interruptRead } from '../../test/createTestVault';
 const NOTE_PATH = 'Home/Chores.md';
 const DAILY_PATH = '2027-01-12.md';
 const files = { [NOTE_PATH]: '- [ ] Mow\n' };
-
-function completeTask(store, text = 'Mow') {
-  const task = getTask(store, text);
-  return store.dispatch(
-    performTaskAction({ task, action: { kind: 'complete' } }),
-  );
-}
-
-function captureTask(store) {
-  store.dispatch(draftChanged(createTypedDraft('Buy milk')));
-  return store.dispatch(saveCapture({}));
-}
 
 function renameNote(vaultFs, newPath: string) {
   vaultFs.setContent(newPath, vaultFs.getContent(NOTE_PATH));
@@ -45,18 +32,18 @@ describe('a renamed note', () => {
   test('refuses an action during its write, and takes it after a refresh', async () => {
     const { store, vaultFs } = await createReadyStore({ files });
     interruptRead(vaultFs, NOTE_PATH, () => renameNote(vaultFs, 'New.md'));
-    await completeTask(store);
+    await completeTask(store, 'Mow');
     expect(selectNotice(store.getState()).code).toBe('task_changed');
 
     await store.dispatch(refreshVault());
-    await completeTask(store);
+    await completeTask(store, 'Mow');
     expect(vaultFs.getContent('New.md')).toBe('- [x] Mow ✅ 2027-01-12\n');
     expect(vaultFs.getContent(NOTE_PATH)).toBeUndefined();
   });
 
   test('is named as the cause of a refused undo', async () => {
     const { store, vaultFs } = await createReadyStore({ files });
-    await completeTask(store);
+    await completeTask(store, 'Mow');
     renameNote(vaultFs, 'New.md');
     await store.dispatch(undoLastChange());
     expect(selectNotice(store.getState()).message).toMatch(/moved or renamed/);
@@ -72,14 +59,14 @@ describe('a vault without any entry', () => {
 
   test('refuses an action as unreachable, and keeps the task', async () => {
     const { store } = await createEmptiedVault();
-    await completeTask(store);
+    await completeTask(store, 'Mow');
     expect(selectNotice(store.getState()).code).toBe('vault_unreachable');
     expect(getTaskTexts(store)).toEqual(['Mow']);
   });
 
   test('receives no capture and no settings file', async () => {
     const { store, vaultFs } = await createEmptiedVault();
-    await captureTask(store);
+    await captureTask(store, 'Buy milk');
     expect(selectCaptureError(store.getState()).code).toBe('vault_unreachable');
     await store.dispatch(deleteView('any'));
     expect(await vaultFs.listDirectory('')).toEqual([]);
@@ -104,7 +91,7 @@ test('the undo of a capture stays available after a failed write', async () => {
   const { store, vaultFs } = await createReadyStore({
     files: { [DAILY_PATH]: '## Tasks\n' },
   });
-  await captureTask(store);
+  await captureTask(store, 'Buy milk');
   const failure = failPath(vaultFs, 'replaceFile', DAILY_PATH, 'disk_full');
   await store.dispatch(undoCapture());
   failure.mockRestore();
@@ -159,6 +146,6 @@ test.each([
       '.obsidian/plugins/obsidian-tasks-plugin/data.json': content,
     },
   });
-  await captureTask(store);
+  await captureTask(store, 'Buy milk');
   expect(vaultFs.getContent(DAILY_PATH)).toBe('## Tasks\n- [ ] Buy milk\n');
 });

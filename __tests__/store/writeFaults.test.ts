@@ -1,7 +1,5 @@
 import { selectCaptureError } from '../../src/store/captureSelectors';
-import { draftChanged } from '../../src/store/captureSlice';
-import { saveCapture, undoCapture } from '../../src/store/captureThunks';
-import { createTypedDraft } from '../../test/captureBuilders';
+import { undoCapture } from '../../src/store/captureThunks';
 import { selectNotice } from '../../src/store/feedbackSlice';
 import {
   selectSettings,
@@ -10,13 +8,14 @@ import {
 } from '../../src/store/settingsSlice';
 import { deleteView, restoreSettings } from '../../src/store/settingsThunks';
 import { selectAllTasks } from '../../src/store/taskSelectors';
-import { performTaskAction, undoLastChange } from '../../src/store/taskThunks';
+import { undoLastChange } from '../../src/store/taskThunks';
 import { SETTINGS_PATH } from '../../src/vault/settings/settingsSchema';
 import { VaultError } from '../../src/vault/VaultError';
 import {
   createReadyStore,
   flushBackgroundWork,
-  getTask,
+  captureTask,
+  completeTask,
   launchStore,
 } from '../../test/createTestStore';
 
@@ -41,31 +40,27 @@ const STORE_METHODS = [
   'listEntries',
 ];
 
-function completeTask(store) {
-  const task = getTask(store, 'Water plants');
-  return store.dispatch(
-    performTaskAction({ task, action: { kind: 'complete' } }),
-  );
-}
-
-function captureTask(store) {
-  store.dispatch(draftChanged(createTypedDraft('Buy milk')));
-  return store.dispatch(saveCapture({}));
-}
-
 const WRITES = [
-  { name: 'a capture', path: DAILY_PATH, write: captureTask },
+  {
+    name: 'a capture',
+    path: DAILY_PATH,
+    write: store => captureTask(store, 'Buy milk'),
+  },
   {
     name: 'the undo of a capture',
     path: DAILY_PATH,
-    prepare: ({ store }) => captureTask(store),
+    prepare: ({ store }) => captureTask(store, 'Buy milk'),
     write: store => store.dispatch(undoCapture()),
   },
-  { name: 'a task action', path: 'Home.md', write: completeTask },
+  {
+    name: 'a task action',
+    path: 'Home.md',
+    write: store => completeTask(store, 'Water plants'),
+  },
   {
     name: 'an undo',
     path: 'Home.md',
-    prepare: ({ store }) => completeTask(store),
+    prepare: ({ store }) => completeTask(store, 'Water plants'),
     write: store => store.dispatch(undoLastChange()),
   },
   {

@@ -1,7 +1,7 @@
 import type { UnknownAction } from '@reduxjs/toolkit';
 import * as z from 'zod/mini';
 import { t } from '../i18n';
-import { parseJson } from '../vault/json';
+import { parseJsonAs } from '../vault/json';
 import { draftsRestored } from './captureSlice';
 import { createAppThunk, type ThunkApi } from './createAppThunk';
 import { noticeShown } from './feedbackSlice';
@@ -50,7 +50,7 @@ export const restoreCaptureDraft = createAppThunk(
     const content = await extra.deviceStorage
       .getItem(STORAGE_KEY)
       .catch(() => null);
-    const drafts = draftsSchema.safeParse(parseJson(content)).data ?? [];
+    const drafts = parseJsonAs(draftsSchema, content) ?? [];
     dispatch(updateDrafts(draftsRestored(drafts)));
   },
 );

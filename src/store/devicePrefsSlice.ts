@@ -1,5 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { parseJson } from '../vault/json';
+import { parseJsonAs } from '../vault/json';
 import {
   DEFAULT_WIDGET_PREFS,
   MAX_ROW_COUNT,
@@ -36,7 +36,7 @@ export const restoreDevicePrefs = createNotifyingThunk(
   'devicePrefs/restore',
   async (_: void, { dispatch, extra }) => {
     const content = await extra.deviceStorage.getItem(STORAGE_KEY);
-    const prefs = widgetPrefsSchema.safeParse(parseJson(content)).data;
+    const prefs = parseJsonAs(widgetPrefsSchema, content);
     if (prefs) dispatch(prefsChanged(prefs));
     await writeWidgetPrefs(extra.appGroupStore, prefs ?? DEFAULT_WIDGET_PREFS);
   },

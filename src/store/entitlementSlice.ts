@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Entitlement } from '../billing/Billing';
 import { NO_ENTITLEMENT } from '../billing/entitlement';
-import { parseJson } from '../vault/json';
+import { parseJsonAs } from '../vault/json';
 import {
   entitlementSchema,
   writeWidgetEntitlement,
@@ -56,9 +56,7 @@ export const startBilling = createAppThunk(
   'entitlement/startBilling',
   async (_: void, { dispatch, extra }) => {
     const content = await extra.deviceStorage.getItem(STORAGE_KEY);
-    const cachedEntitlement = entitlementSchema.safeParse(
-      parseJson(content),
-    ).data;
+    const cachedEntitlement = parseJsonAs(entitlementSchema, content);
     if (cachedEntitlement) dispatch(entitlementChanged(cachedEntitlement));
     extra.billing.addListener('entitlementChanged', entitlement => {
       void dispatch(saveEntitlement(entitlement));

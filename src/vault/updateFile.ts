@@ -1,13 +1,12 @@
+import { createSerialQueue } from './concurrency';
 import { assertVaultReachable, readTextIfExists } from './readText';
 import { hasErrorCode, VaultError } from './VaultError';
 import type { Vault } from './VaultFs';
 
 const MAX_ATTEMPT_COUNT = 4;
 
-const pendingUpdates = new WeakMap<
-  Vault['fs'],
-  Map<string, Promise<unknown>>
->();
+type SerialQueue = ReturnType<typeof createSerialQueue>;
+const queuesByFs = new WeakMap<Vault['fs'], Map<string, SerialQueue>>();
 
 /** Both run in each attempt, and prevent its write by throwing. */
 export interface WriteHooks<Change> {
@@ -31,20 +30,11 @@ export async function updateFile<Change extends { content: string }>(
   update: FileUpdate<Change>,
 ): Promise<Change> {
   assertVaultPath(path);
-  const updatesByPath =
-    pendingUpdates.get(vault.fs) ?? new Map<string, Promise<unknown>>();
-  pendingUpdates.set(vault.fs, updatesByPath);
-  const runUpdate = () => writeWithRetries(vault, path, update);
-  const result = (updatesByPath.get(path) ?? Promise.resolve()).then(
-    runUpdate,
-    runUpdate,
-  );
-  updatesByPath.set(path, result);
-  try {
-    return await result;
-  } finally {
-    if (updatesByPath.get(path) === result) updatesByPath.delete(path);
-  }
+  const queuesByPath =
+    queuesByFs.get(vault.fs) ?? new Map<string, SerialQueue>();
+  const enqueueUpdate = queuesByPath.get(path) ?? createSerialQueue();
+  queuesByFs.set(vault.fs, queuesByPath.set(path, enqueueUpdate));
+  return enqueueUpdate(() => writeWithRetries(vault, path, update));
 }
 
 async function writeWithRetries<Change extends { content: string }>(

@@ -1,5 +1,5 @@
 import * as z from 'zod/mini';
-import { parseJson } from '../vault/json';
+import { parseJsonAs } from '../vault/json';
 import { taskCommandSchema } from './queue/PendingAction';
 import { rowReferenceSchema } from './rowReference';
 import type { WidgetTap } from './WidgetModel';
@@ -44,5 +44,5 @@ export function createIntentTap(
 
 /** `null` for a payload in another format, such as that of an earlier release. */
 export function parseTapPayload(payload: string): TapPayload | null {
-  return payloadSchema.safeParse(parseJson(payload)).data ?? null;
+  return parseJsonAs(payloadSchema, payload);
 }

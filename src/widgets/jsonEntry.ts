@@ -1,6 +1,6 @@
 import type * as z from 'zod/mini';
 import type { AppGroupStore } from '../vault/AppGroupStore';
-import { parseJson } from '../vault/json';
+import { parseJsonAs } from '../vault/json';
 import { readCacheEntry } from '../vault/updateEntry';
 
 /** `null` if the entry is missing or does not match `schema`. */
@@ -10,7 +10,7 @@ export async function readJsonEntry<T>(
   schema: z.ZodMiniType<T>,
 ): Promise<T | null> {
   const content = await readCacheEntry(store, key);
-  return schema.safeParse(parseJson(content)).data ?? null;
+  return parseJsonAs(schema, content);
 }
 
 /** For a rebuildable entry: a widget still draws when the device is out of storage. */

@@ -9,11 +9,8 @@ import { parseCapture } from '../../../src/core/capture/parseCapture';
 import { createSharedDraft } from '../../../src/core/capture/sharedItem';
 import { splitLines } from '../../../src/core/markdown/lines';
 import { parseNote } from '../../../src/core/tasks/parseNote';
-import {
-  CAPTURE_CONTEXT,
-  createTypedDraft,
-  previewDraft,
-} from '../../../test/captureBuilders';
+import { createTypedDraft, previewDraft } from '../../../test/captureBuilders';
+import { TASK_CONTEXT } from '../../../test/taskContext';
 import { TODAY } from '../../../test/FakeClock';
 
 const RUN_OPTIONS = { numRuns: 500 };
@@ -170,7 +167,7 @@ test('a shared item sets no field and opens no comment, script or HTML tag', () 
   fc.assert(
     fc.property(sharedDraft, draft => {
       const { line, task } = previewDraft(draft);
-      const [plainTask] = parseNote('', '- [ ] a', CAPTURE_CONTEXT);
+      const [plainTask] = parseNote('', '- [ ] a', TASK_CONTEXT);
       const { text, link } = task;
       expect(getFields(task)).toEqual({ ...getFields(plainTask), text, link });
       expect(`- [ ] ${text}`.trimEnd()).toBe(line);

@@ -2,7 +2,8 @@ import {
   createSearchIndex,
   searchTasks,
 } from '../../../src/core/views/searchTasks';
-import { parseNotes, VIEW_CONTEXT } from '../../../test/viewResults';
+import { parseNotes } from '../../../test/viewResults';
+import { TASK_CONTEXT } from '../../../test/taskContext';
 
 const index = createSearchIndex(
   parseNotes({
@@ -29,6 +30,6 @@ test.each([
   ['nothing for blank text', '  ', []],
 ])('finds %s', (_, searchText, expectedTexts) => {
   expect(
-    searchTasks(index, searchText, VIEW_CONTEXT).map(task => task.text),
+    searchTasks(index, searchText, TASK_CONTEXT).map(task => task.text),
   ).toEqual(expectedTexts);
 });

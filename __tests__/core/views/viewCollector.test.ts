@@ -6,11 +6,8 @@ import {
 } from '../../../src/core/views/dependencies';
 import { evaluateView } from '../../../src/core/views/evaluateView';
 import { createViewCollector } from '../../../src/core/views/viewCollector';
-import {
-  createTestView,
-  parseNotes,
-  VIEW_CONTEXT,
-} from '../../../test/viewResults';
+import { createTestView, parseNotes } from '../../../test/viewResults';
+import { TASK_CONTEXT } from '../../../test/taskContext';
 
 const ROW_COUNT = 7;
 const taskLine = fc
@@ -47,7 +44,7 @@ test.each([
     const view = createTestView(query);
     const dependencies = createDependencyIndex();
     batches.forEach(tasks => addDependencies(dependencies, tasks));
-    const { compiledView } = compileView(view, VIEW_CONTEXT);
+    const { compiledView } = compileView(view, TASK_CONTEXT);
     const collector = createViewCollector(
       compiledView,
       ROW_COUNT,
@@ -57,7 +54,7 @@ test.each([
     [...batches].reverse().forEach(collector.addTasks);
 
     const actual = collector.getMatches();
-    const expected = evaluateView(view, batches.flat(), VIEW_CONTEXT);
+    const expected = evaluateView(view, batches.flat(), TASK_CONTEXT);
     expect(actual.taskCount).toBe(expected.taskCount);
     expect(listRows(actual.groups)).toEqual(
       listRows(expected.groups).slice(0, ROW_COUNT),

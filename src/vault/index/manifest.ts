@@ -1,7 +1,7 @@
 import * as z from 'zod/mini';
 import { hashText } from '../../core/hash';
 import type { AppGroupStore } from '../AppGroupStore';
-import { parseJson } from '../json';
+import { parseJsonAs } from '../json';
 import type { VaultConfig } from '../settings/vaultConfig';
 import { readCacheEntry, updateEntry } from '../updateEntry';
 import type { VaultEnvironment } from '../VaultEnvironment';
@@ -11,7 +11,7 @@ import { SHARD_COUNT } from './shard';
 const MANIFEST_KEY = 'index/manifest.json';
 
 /** Increase it when `TaskRecord` or the result of `parseNote` changes. */
-const INDEX_FORMAT_VERSION = 3;
+const INDEX_FORMAT_VERSION = 4;
 
 /** One number for each shard. Checking each one is slow without a JIT. */
 export const shardNumbersSchema = z.custom<number[]>(
@@ -51,7 +51,7 @@ export function getScopeHash({ settings }: VaultConfig): string {
 }
 
 function parseManifest(content: string | null): IndexManifest | null {
-  return manifestSchema.safeParse(parseJson(content)).data ?? null;
+  return parseJsonAs(manifestSchema, content);
 }
 
 /** `null` until a full scan with this vault and these settings has finished. */

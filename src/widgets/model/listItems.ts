@@ -9,7 +9,7 @@ import type { PaneLayout } from './layout';
 import {
   createTaskRow,
   getRowBadge,
-  truncateText,
+  truncateLabel,
   type RowContext,
 } from './taskRow';
 
@@ -59,7 +59,7 @@ export function createListItems(
       : getRowBadge(row, context, heading?.date ?? null);
     const taskRow = createTaskRow(row, context, badge);
     if (heading === null || !startsGroup(rows, index)) return [taskRow];
-    const text = truncateText(heading.text);
+    const text = truncateLabel(heading.text);
     return [
       { kind: 'heading', id: row.groupKey, text, tone: heading.tone },
       taskRow,

@@ -1,6 +1,7 @@
 import type { IsoDate } from '../../core/dates/types';
 import { getTaskDate, isTaskOpen } from '../../core/tasks/taskDate';
 import type { Task } from '../../core/tasks/types';
+import { truncateText } from '../../core/truncateText';
 import { t } from '../../i18n';
 import { formatRelativeDate } from '../../i18n/dateLabels';
 import {
@@ -24,14 +25,12 @@ export interface RowContext {
   today: IsoDate;
 }
 
-export function truncateText(text: string): string {
-  if (text.length <= MAX_TEXT_LENGTH) return text;
-  // Foundation rejects JSON that has half of a surrogate pair.
-  return `${text.slice(0, MAX_TEXT_LENGTH).replace(/[\ud800-\udbff]$/, '')}…`;
+export function truncateLabel(text: string): string {
+  return truncateText(text, MAX_TEXT_LENGTH);
 }
 
 export function getRowText(task: Task): string {
-  return truncateText(getTaskTitle(task));
+  return truncateLabel(getTaskTitle(task));
 }
 
 /** `headingDate`: a badge for this date would repeat the row's group heading. */
@@ -65,7 +64,7 @@ export function createTaskRow(
 ): WidgetRow {
   const { task, targetTask } = row;
   const title = getTaskTitle(task);
-  const text = truncateText(title);
+  const text = truncateLabel(title);
   const reference = targetTask && createRowReference(targetTask, revision);
   return {
     kind: 'task',

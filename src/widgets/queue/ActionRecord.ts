@@ -1,5 +1,5 @@
 import type { AppGroupStore } from '../../vault/AppGroupStore';
-import { parseJson } from '../../vault/json';
+import { parseJsonAs } from '../../vault/json';
 import { readCacheEntry, updateEntry } from '../../vault/updateEntry';
 import {
   isUndoOf,
@@ -21,7 +21,7 @@ function getActionKey(id: string): string {
 }
 
 function parseAction(content: string | null): PendingAction | null {
-  return pendingActionSchema.safeParse(parseJson(content)).data ?? null;
+  return parseJsonAs(pendingActionSchema, content);
 }
 
 /** The file of one action, as this process last read or wrote it. */

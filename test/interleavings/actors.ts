@@ -1,7 +1,6 @@
-import { saveCapture as saveSharedItem } from '../../src/engine/captureMethods';
+import { saveCapture } from '../../src/engine/captureMethods';
 import { selectConfirmedCapture } from '../../src/store/captureSelectors';
-import { draftChanged } from '../../src/store/captureSlice';
-import { saveCapture, undoCapture } from '../../src/store/captureThunks';
+import { undoCapture } from '../../src/store/captureThunks';
 import { selectLastChange } from '../../src/store/feedbackSlice';
 import { refreshVault } from '../../src/store/refreshVault';
 import { selectAllTasks } from '../../src/store/taskSelectors';
@@ -14,7 +13,7 @@ import type {
   WidgetRequest,
   WidgetTap,
 } from '../../src/widgets/WidgetModel';
-import { createTypedDraft } from '../captureBuilders';
+import { captureTask } from '../createTestStore';
 import { getFirstPane, getPayload, getRows } from '../createTestWidgets';
 import type { Device } from './createDevice';
 import { getAllowedActions, getName, INITIAL_FILES } from './noteModel';
@@ -46,8 +45,7 @@ export async function changeTaskInApp(device: Device) {
 export async function captureInApp(device: Device) {
   const { store, scheduler, editLog } = device;
   const edit = { name: device.createName('Added'), kind: 'add' } as const;
-  store.dispatch(draftChanged(createTypedDraft(edit.name)));
-  await store.dispatch(saveCapture({}));
+  await captureTask(store, edit.name);
   if (selectConfirmedCapture(store.getState()) === null) return;
   editLog.addOutcome(edit);
 
@@ -133,7 +131,7 @@ export async function changeTaskInWidget(
 export async function shareItem(device: Device) {
   const name = device.createName('Added');
   const result = await device.runProcess(environment =>
-    saveSharedItem(environment, { sharedItem: null, text: name }),
+    saveCapture(environment, { sharedItem: null, text: name }),
   );
   if (result) device.storedRequests.push({ name, kind: 'add' });
 }

@@ -2,6 +2,7 @@ import { deepStrictEqual, strictEqual } from 'node:assert';
 import { refreshVault } from '../../src/store/refreshVault';
 import { reloadFromCache } from '../../src/store/syncThunks';
 import { selectAllTasks } from '../../src/store/taskSelectors';
+import { loadIndex } from '../../src/vault/index/loadIndex';
 import { readCachedConfig } from '../../src/vault/settings/vaultConfig';
 import { readActions } from '../../src/widgets/queue/ActionRecord';
 import {
@@ -58,6 +59,10 @@ async function checkCaches({ store, appGroupStore, vaultFs }: Device) {
   deepStrictEqual(tasks.map(task => task.rawLine).sort(), taskLines);
 
   const config = await readCachedConfig(appGroupStore);
+  const { shards } = await loadIndex(appGroupStore, config, null);
+  const indexedTasks = shards.flatMap(shard => shard.tasks);
+  deepStrictEqual(indexedTasks.map(task => task.rawLine).sort(), taskLines);
+
   const { days } = await loadViewContent(
     { store: appGroupStore, config, today: TODAY, shouldRefill: false },
     OPEN_TASKS_VIEW,

@@ -10,7 +10,7 @@ import { EditLog, type Edit } from './EditLog';
 import { getName, INBOX_PATH, INITIAL_FILES, readLines } from './noteModel';
 import type { Scheduler } from './Scheduler';
 
-const SUSPENSION_DELAY = 600;
+const LONG_DELAY = 600;
 
 export const OPEN_TASKS_VIEW = createView({ name: 'Open' });
 
@@ -33,10 +33,13 @@ export async function createDevice(scheduler: Scheduler) {
 
   async function interleaveCall(methodName: string, path: string) {
     if (!state.isInterleaving) return;
-    // Most calls are reads of empty shards.
-    const isShardRead = methodName === 'readEntry' && path.includes('shard');
-    if (scheduler.chooseBoolean(isShardRead ? 0.03 : 0.5)) {
-      await scheduler.delayStep();
+    if (!path.includes('shard')) {
+      if (scheduler.chooseBoolean(0.5)) await scheduler.delayStep();
+    } else if (
+      scheduler.chooseBoolean(methodName === 'readEntry' ? 0.01 : 0.5)
+    ) {
+      // Most calls read empty shards. A late write of a shard is the one that matters.
+      await scheduler.delayStep(LONG_DELAY);
     }
     const canFail = state.hasWriteFailures && methodName === 'replaceFile';
     if (canFail && scheduler.chooseBoolean(0.3)) {
@@ -48,7 +51,7 @@ export async function createDevice(scheduler: Scheduler) {
   async function suspendProcess() {
     state.suspensionCount--;
     widgets.clock.advanceTime(CLAIM_TIMEOUT_MS);
-    await scheduler.delayStep(SUSPENSION_DELAY);
+    await scheduler.delayStep(LONG_DELAY);
   }
 
   /** Resolves to `null` if the process is killed before `operation` ends. */

@@ -28,10 +28,11 @@ export function logQueueOutcomes(device: Device, actions: PendingAction[]) {
     }
     if (!state.hasInterruptedWrite) continue;
     // Recovery sees only bytes. It takes the app's equal edit for the write,
-    // and the app's undo of an equal edit for the absence of the write.
+    // and an undo that restores the earlier content for the absence of the write.
     if (countEqualEdits(requests, edit) > 1)
       editLog.addOutcome(edit, -1, false);
-    if (editLog.hasUndo(edit)) editLog.addOutcome(edit, 1, false);
+    if (editLog.hasUndo(edit) || action.state === 'undone')
+      editLog.addOutcome(edit, 1, false);
   }
 }
 

@@ -5,7 +5,7 @@ import { SETTINGS_PATH } from './screenQueries';
 export const DAILY_PATH = '2027-01-12.md';
 
 export async function openCaptureTab() {
-  await userEvent.press(await screen.findByRole('tab', { name: 'Capture' }));
+  await userEvent.press(await screen.findByRole('button', { name: 'Capture' }));
 }
 
 /** Launches the app with `settings` in the vault and opens the Capture tab. */

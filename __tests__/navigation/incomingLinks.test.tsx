@@ -8,6 +8,8 @@ import {
   renderAppWithVault,
 } from '../../test/renderApp';
 
+jest.useFakeTimers();
+
 describe('parseLink', () => {
   test.each([
     ['views', { name: 'Home', params: { screen: 'Views' } }],
@@ -53,7 +55,7 @@ test('a link opens its screen', async () => {
 
   await openLink(services, 'checkline://settings');
 
-  expect(screen.getByRole('tab', { name: 'Settings' })).toBeSelected();
+  expect(screen.getByRole('button', { name: 'Settings' })).toBeSelected();
 });
 
 test('a link that launches the app opens once the vault is restored', async () => {
@@ -64,7 +66,7 @@ test('a link that launches the app opens once the vault is restored', async () =
   await renderApp(services);
 
   await waitFor(() =>
-    expect(screen.getByRole('tab', { name: 'Capture' })).toBeSelected(),
+    expect(screen.getByRole('button', { name: 'Capture' })).toBeSelected(),
   );
 });
 
@@ -77,7 +79,7 @@ test('a link that arrives before the setup opens after it', async () => {
   await pressButton('Save');
 
   await waitFor(() =>
-    expect(screen.getByRole('tab', { name: 'Capture' })).toBeSelected(),
+    expect(screen.getByRole('button', { name: 'Capture' })).toBeSelected(),
   );
 });
 

@@ -9,14 +9,16 @@ import {
   renderAppWithVault,
 } from '../../test/renderApp';
 
+jest.useFakeTimers();
+
 const files = { 'Home.md': '- [ ] Pay rent 📅 2027-01-11\n' };
 
-async function openPaywall(configureBilling = _billing => {}) {
+async function openPaywall(configureBilling?) {
   const services = await renderAppWithVault({
     files,
     entitlement: NO_ENTITLEMENT,
   });
-  configureBilling(services.billing);
+  configureBilling?.(services.billing);
   await openLink(services, 'checkline://paywall');
   return services;
 }

@@ -5,8 +5,9 @@ import {
   pressButton,
   renderAppWithVault,
 } from '../../test/renderApp';
+import { SETTINGS_PATH } from '../../test/screenQueries';
 
-const SETTINGS_PATH = '.taskwidgets/settings.json';
+jest.useFakeTimers();
 
 async function openSettings() {
   const services = await renderAppWithVault({ files: { 'Home.md': '' } });
@@ -29,14 +30,14 @@ test('opens the subscription management of the store', async () => {
 });
 
 test('passes the text size to the widgets and not to the vault', async () => {
-  const { appGroupStore, vaultFs } = await openSettings();
+  const { appGroupStore, vaultFs, widgetReloader } = await openSettings();
   const settingsContent = vaultFs.getContent(SETTINGS_PATH);
+  widgetReloader.reloadWidgets.mockClear();
 
   await userEvent.press(await screen.findByRole('radio', { name: 'Large' }));
 
-  await waitFor(async () =>
-    expect((await readWidgetPrefs(appGroupStore)).textSize).toBe('L'),
-  );
+  await waitFor(() => expect(widgetReloader.reloadWidgets).toHaveBeenCalled());
+  expect((await readWidgetPrefs(appGroupStore)).textSize).toBe('L');
   expect(vaultFs.getContent(SETTINGS_PATH)).toBe(settingsContent);
 });
 

@@ -1,6 +1,10 @@
 import { Text, type TextProps } from 'react-native';
 import type { ColorName } from '../theme/colors';
-import { typography, type TextVariant } from '../theme/typography';
+import {
+  COMPACT_MAX_FONT_SCALE,
+  typography,
+  type TextVariant,
+} from '../theme/typography';
 import { usePalette } from '../theme/usePalette';
 
 interface AppTextProps extends TextProps {
@@ -17,6 +21,9 @@ export function AppText({
   const colors = usePalette();
   return (
     <Text
+      maxFontSizeMultiplier={
+        variant === 'title' ? COMPACT_MAX_FONT_SCALE : undefined
+      }
       {...textProps}
       style={[typography[variant], { color: colors[color] }, style]}
     />

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { TONE_COLORS, type Tone } from '../theme/colors';
 import { radius, sizes, spacing } from '../theme/metrics';
+import { PINNED_MAX_FONT_SCALE } from '../theme/typography';
 import { useIsStackedLayout } from '../theme/useLayout';
 import { usePalette } from '../theme/usePalette';
 import { AppText } from './AppText';
@@ -35,7 +36,7 @@ export function Banner({
   const isStacked = useIsStackedLayout();
   const { foreground, container } = TONE_COLORS[tone];
   const isAlert = tone === 'error' || tone === 'warning';
-  useAnnouncement(isAlert ? message : null);
+  useAnnouncement(message);
   return (
     <View style={[styles.banner, { backgroundColor: colors[container] }]}>
       <Icon name={icon} color={foreground} size={20} />
@@ -44,13 +45,21 @@ export function Banner({
           role={isAlert ? 'alert' : undefined}
           variant="message"
           color={foreground}
+          maxFontSizeMultiplier={PINNED_MAX_FONT_SCALE}
           style={styles.message}
         >
           {message}
         </AppText>
         {action && (
-          <Touchable onPress={action.onPress} style={styles.action}>
-            <AppText variant="label" color={foreground}>
+          <Touchable
+            onPress={action.onPress}
+            style={[styles.action, isStacked && styles.stackedAction]}
+          >
+            <AppText
+              maxFontSizeMultiplier={PINNED_MAX_FONT_SCALE}
+              variant="label"
+              color={foreground}
+            >
               {action.label}
             </AppText>
           </Touchable>
@@ -73,6 +82,7 @@ const styles = StyleSheet.create({
   message: {
     flexGrow: 1,
     flexShrink: 1,
+    maxWidth: '100%',
     paddingVertical: spacing.md,
     paddingRight: spacing.md,
   },
@@ -82,5 +92,10 @@ const styles = StyleSheet.create({
     alignItems: 'flex-end',
     justifyContent: 'center',
     paddingRight: 14,
+  },
+  stackedAction: {
+    alignItems: 'flex-start',
+    marginTop: -spacing.sm,
+    marginBottom: spacing.xs,
   },
 });

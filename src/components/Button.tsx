@@ -2,6 +2,11 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 import type { StyleProp, ViewStyle } from 'react-native';
 import type { ColorName } from '../theme/colors';
 import { radius, sizes, spacing } from '../theme/metrics';
+import {
+  COMPACT_MAX_FONT_SCALE,
+  PINNED_MAX_FONT_SCALE,
+} from '../theme/typography';
+import { useIsStackedLayout } from '../theme/useLayout';
 import { usePalette } from '../theme/usePalette';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -50,6 +55,8 @@ export function Button({
     variantColors.container &&
     (isDisabled ? 'surfaceVariant' : variantColors.container);
   const isCompact = size === 'compact';
+  // Large text needs the icon's width.
+  const hasIconSpace = !useIsStackedLayout() || isCompact;
   return (
     <Touchable
       aria-label={accessibilityLabel}
@@ -67,12 +74,15 @@ export function Button({
       {isLoading && (
         <ActivityIndicator aria-hidden color={colors[foreground]} />
       )}
-      {icon && !isLoading && (
+      {icon && !isLoading && hasIconSpace && (
         <Icon name={icon} color={foreground} size={isCompact ? 18 : 20} />
       )}
       <AppText
         variant="bodyStrong"
         color={foreground}
+        maxFontSizeMultiplier={
+          isCompact ? COMPACT_MAX_FONT_SCALE : PINNED_MAX_FONT_SCALE
+        }
         style={[styles.label, isCompact && styles.compactLabel]}
       >
         {label}

@@ -10,8 +10,6 @@ interface ChipProps {
   /** A chip without `label` shows only its icon and needs `accessibilityLabel`. */
   label?: string;
   icon?: IconName;
-  /** Makes the chip a radio button. */
-  isSelected?: boolean;
   tone?: Tone;
   onPress: () => void;
   accessibilityLabel?: string;
@@ -19,15 +17,25 @@ interface ChipProps {
   dismissAction?: { label: string; onPress: () => void };
 }
 
+export const CHIP_GAP = 6;
 const CHIP_HEIGHT = 36;
 const VERTICAL_MARGIN = (sizes.touchTarget - CHIP_HEIGHT) / 2;
-const HIT_SLOP = { top: VERTICAL_MARGIN, bottom: VERTICAL_MARGIN };
+const HIT_SLOP = {
+  top: VERTICAL_MARGIN,
+  bottom: VERTICAL_MARGIN,
+  left: CHIP_GAP / 2,
+  right: CHIP_GAP / 2,
+};
+const DISMISS_WIDTH = 32;
+const DISMISS_HIT_SLOP = {
+  ...HIT_SLOP,
+  left: sizes.touchTarget - DISMISS_WIDTH - HIT_SLOP.right,
+};
 
 export function Chip({
   label,
   icon,
-  isSelected,
-  tone = isSelected ? 'primary' : 'neutral',
+  tone = 'neutral',
   onPress,
   accessibilityLabel = label,
   dismissAction,
@@ -38,8 +46,6 @@ export function Chip({
   return (
     <View style={[styles.chip, { backgroundColor: colors[container] }]}>
       <Touchable
-        role={isSelected === undefined ? 'button' : 'radio'}
-        aria-checked={isSelected}
         aria-label={accessibilityLabel}
         hitSlop={HIT_SLOP}
         onPress={onPress}
@@ -60,7 +66,7 @@ export function Chip({
       {dismissAction && (
         <Touchable
           aria-label={dismissAction.label}
-          hitSlop={{ ...HIT_SLOP, right: VERTICAL_MARGIN }}
+          hitSlop={DISMISS_HIT_SLOP}
           onPress={dismissAction.onPress}
           style={styles.dismissButton}
         >
@@ -84,12 +90,16 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 6,
-    minWidth: CHIP_HEIGHT,
+    minWidth: sizes.touchTarget - CHIP_GAP,
     minHeight: CHIP_HEIGHT,
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.xs,
   },
   dismissibleBody: { paddingRight: 0 },
   label: { flexShrink: 1 },
-  dismissButton: { width: 32, alignItems: 'center', justifyContent: 'center' },
+  dismissButton: {
+    width: DISMISS_WIDTH,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
 });

@@ -1,5 +1,5 @@
 import { Children, Fragment, isValidElement, type ReactNode } from 'react';
-import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Card } from './Card';
 import { Divider } from './Divider';
 
@@ -7,14 +7,13 @@ interface ListCardProps {
   children: ReactNode;
   /** Without side padding, for rows inside a sheet. */
   isFlush?: boolean;
-  style?: StyleProp<ViewStyle>;
 }
 
 /** A card with a divider between its direct children. */
-export function ListCard({ children, isFlush = false, style }: ListCardProps) {
+export function ListCard({ children, isFlush = false }: ListCardProps) {
   const rows = Children.toArray(children).filter(isValidElement);
   return (
-    <Card style={[styles.card, isFlush && styles.flush, style]}>
+    <Card style={[styles.card, isFlush && styles.flush]}>
       {rows.map((row, index) => (
         <Fragment key={row.key}>
           {index > 0 && <Divider />}

@@ -46,7 +46,12 @@ export function ListRow({
         />
       )}
       <View style={isStacked ? styles.stackedBody : styles.body}>
-        <View style={styles.labels}>
+        <View
+          style={[
+            styles.labels,
+            !!value && !isStacked && styles.labelsBesideValue,
+          ]}
+        >
           <AppText color={isDestructive ? 'error' : 'onSurface'}>
             {label}
           </AppText>
@@ -61,7 +66,7 @@ export function ListRow({
             variant="secondary"
             color="onSurfaceVariant"
             numberOfLines={2}
-            style={!isStacked && styles.value}
+            style={isStacked ? styles.stackedValue : styles.value}
           >
             {value}
           </AppText>
@@ -101,10 +106,17 @@ const styles = StyleSheet.create({
     flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.md,
+    gap: spacing.sm,
   },
   stackedBody: { flex: 1, alignItems: 'flex-start', gap: spacing.xs },
-  labels: { flexGrow: 1, flexShrink: 1, paddingVertical: spacing.xs },
-  value: { maxWidth: '55%', textAlign: 'right' },
+  labels: {
+    flexGrow: 1,
+    flexShrink: 1,
+    maxWidth: '100%',
+    paddingVertical: spacing.xs,
+  },
+  labelsBesideValue: { flexGrow: 0, maxWidth: '70%' },
+  value: { flex: 1, textAlign: 'right' },
+  stackedValue: { maxWidth: '100%' },
   disabled: { opacity: 0.5 },
 });

@@ -1,10 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
+import { useNavigation, useScrollToTop } from '@react-navigation/native';
+import { useRef, useState, type ComponentRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { spacing } from '../theme/metrics';
 import { ScreenFrame, useBottomInset } from './ScreenFrame';
 import { StatusSnackbar } from './StatusSnackbar';
-import { OverlayHeightContext, useScrollProps } from './useScrollProps';
+import { BottomPaddingContext, useScrollProps } from './useScrollProps';
 
 interface ScreenProps {
   children: ReactNode;
@@ -18,6 +18,9 @@ interface ScreenProps {
   isWide?: boolean;
 }
 
+/** Fits one snackbar, so that a list scrolled to its end does not jump when the bar hides. */
+const MIN_OVERLAY_HEIGHT = 88;
+
 export function Screen({
   children,
   header,
@@ -29,6 +32,9 @@ export function Screen({
   const navigation = useNavigation();
   const bottomInset = useBottomInset();
   const [overlayHeight, setOverlayHeight] = useState(0);
+  const bottomPadding = footer
+    ? overlayHeight
+    : bottomInset + Math.max(overlayHeight, MIN_OVERLAY_HEIGHT);
   return (
     <ScreenFrame
       isWide={isWide}
@@ -36,13 +42,9 @@ export function Screen({
     >
       {header}
       <View style={styles.body}>
-        <OverlayHeightContext value={overlayHeight}>
-          {isScrollable ? (
-            <ScrollContent hasFooter={!!footer}>{children}</ScrollContent>
-          ) : (
-            children
-          )}
-        </OverlayHeightContext>
+        <BottomPaddingContext value={bottomPadding}>
+          {isScrollable ? <ScrollContent>{children}</ScrollContent> : children}
+        </BottomPaddingContext>
         <View
           onLayout={event => setOverlayHeight(event.nativeEvent.layout.height)}
           style={[styles.overlay, { bottom: footer ? 0 : bottomInset }]}
@@ -62,22 +64,15 @@ export function Screen({
   );
 }
 
-function ScrollContent({
-  children,
-  hasFooter,
-}: {
-  children: ReactNode;
-  hasFooter: boolean;
-}) {
+function ScrollContent({ children }: { children: ReactNode }) {
   const { contentContainerStyle, ...scrollProps } = useScrollProps();
+  const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
+  useScrollToTop(scrollRef);
   return (
     <ScrollView
       {...scrollProps}
-      contentContainerStyle={[
-        contentContainerStyle,
-        styles.content,
-        hasFooter && styles.contentAboveFooter,
-      ]}
+      ref={scrollRef}
+      contentContainerStyle={[contentContainerStyle, styles.content]}
     >
       {children}
     </ScrollView>
@@ -87,7 +82,6 @@ function ScrollContent({
 const styles = StyleSheet.create({
   body: { flex: 1 },
   content: { flexGrow: 1, gap: spacing.md },
-  contentAboveFooter: { paddingBottom: spacing.lg },
   overlay: {
     position: 'absolute',
     left: 0,

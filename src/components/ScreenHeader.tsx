@@ -28,11 +28,7 @@ export function TitleHeader({ title, overline, actions }: TitleHeaderProps) {
             {overline}
           </AppText>
         )}
-        <AppText
-          role="heading"
-          variant="title"
-          maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
-        >
+        <AppText role="heading" variant="title">
           {title}
         </AppText>
       </View>

@@ -1,5 +1,6 @@
-import { View, type StyleProp, type ViewStyle } from 'react-native';
-import { radius, shadows, spacing } from '../theme/metrics';
+import { View } from 'react-native';
+import { radius, shadows, sizes, spacing } from '../theme/metrics';
+import { COMPACT_MAX_FONT_SCALE } from '../theme/typography';
 import { createStyleHook } from '../theme/usePalette';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
@@ -16,7 +17,6 @@ interface SegmentedControlProps<Value> {
   onChange: (value: Value) => void;
   /** Sizes each segment to its label instead of dividing the full width. */
   isCompact?: boolean;
-  style?: StyleProp<ViewStyle>;
 }
 
 export function SegmentedControl<Value extends string>({
@@ -25,11 +25,10 @@ export function SegmentedControl<Value extends string>({
   value,
   onChange,
   isCompact = false,
-  style,
 }: SegmentedControlProps<Value>) {
   const styles = useStyles();
   return (
-    <View role="radiogroup" aria-label={label} style={[styles.track, style]}>
+    <View role="radiogroup" aria-label={label} style={styles.track}>
       {options.map(option => {
         const isSelected = option.value === value;
         return (
@@ -49,6 +48,7 @@ export function SegmentedControl<Value extends string>({
             <AppText
               variant="label"
               color={isSelected ? 'onSurface' : 'onSurfaceVariant'}
+              maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
               style={styles.label}
             >
               {option.label}
@@ -70,7 +70,7 @@ const useStyles = createStyleHook(colors => ({
   segment: {
     alignItems: 'center',
     justifyContent: 'center',
-    minWidth: 44,
+    minWidth: sizes.touchTarget,
     minHeight: 36,
     paddingHorizontal: spacing.md,
     borderRadius: radius.control,

@@ -1,6 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { radius, shadows, sizes, spacing } from '../theme/metrics';
+import {
+  COMPACT_MAX_FONT_SCALE,
+  PINNED_MAX_FONT_SCALE,
+} from '../theme/typography';
 import { useIsStackedLayout } from '../theme/useLayout';
 import { createStyleHook } from '../theme/usePalette';
 import { AppText } from './AppText';
@@ -30,6 +34,7 @@ export function Snackbar({ message, actions = [], onDismiss }: SnackbarProps) {
         role="status"
         variant="secondary"
         color="inverseOnSurface"
+        maxFontSizeMultiplier={PINNED_MAX_FONT_SCALE}
         style={[styles.message, hasOwnLine && styles.fullWidthMessage]}
       >
         {message}
@@ -41,7 +46,11 @@ export function Snackbar({ message, actions = [], onDismiss }: SnackbarProps) {
             onPress={action.onPress}
             style={styles.action}
           >
-            <AppText variant="bodyStrong" color="inversePrimary">
+            <AppText
+              variant="label"
+              color="inversePrimary"
+              maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+            >
               {action.label}
             </AppText>
           </Touchable>
@@ -70,7 +79,7 @@ const useStyles = createStyleHook(colors => ({
     backgroundColor: colors.inverseSurface,
     boxShadow: shadows.floating,
   },
-  message: { flexGrow: 1, flexBasis: 160, paddingVertical: 15 },
+  message: { flexGrow: 1, flexBasis: 140, paddingVertical: 15 },
   fullWidthMessage: {
     flexBasis: '100%',
     paddingRight: spacing.lg,
@@ -78,6 +87,7 @@ const useStyles = createStyleHook(colors => ({
   },
   actions: { flexDirection: 'row', alignItems: 'center' },
   action: {
+    minWidth: sizes.touchTarget,
     minHeight: sizes.touchTarget,
     justifyContent: 'center',
     paddingLeft: spacing.md,

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 import { radius } from '../theme/metrics';
 import { createStyleHook } from '../theme/usePalette';
 import { AppText } from './AppText';
@@ -17,6 +17,12 @@ interface StepperProps {
 export function Stepper({ label, value, min, max, onChange }: StepperProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+
+  function changeValue(nextValue: number) {
+    onChange(nextValue);
+    AccessibilityInfo.announceForAccessibility(String(nextValue));
+  }
+
   return (
     <View style={styles.stepper}>
       <IconButton
@@ -24,10 +30,10 @@ export function Stepper({ label, value, min, max, onChange }: StepperProps) {
         label={t('common.decrease', { label })}
         size={18}
         isDisabled={value <= min}
-        onPress={() => onChange(value - 1)}
+        onPress={() => changeValue(value - 1)}
         style={styles.button}
       />
-      <AppText variant="bodyStrong" aria-live="polite" style={styles.value}>
+      <AppText variant="bodyStrong" style={styles.value}>
         {value}
       </AppText>
       <IconButton
@@ -35,7 +41,7 @@ export function Stepper({ label, value, min, max, onChange }: StepperProps) {
         label={t('common.increase', { label })}
         size={18}
         isDisabled={value >= max}
-        onPress={() => onChange(value + 1)}
+        onPress={() => changeValue(value + 1)}
         style={styles.button}
       />
     </View>

@@ -4,7 +4,7 @@ import { ListRow, type ListRowProps } from './ListRow';
 
 interface SwitchRowProps extends Pick<
   ListRowProps,
-  'label' | 'icon' | 'detail' | 'isDisabled'
+  'label' | 'icon' | 'detail'
 > {
   isOn: boolean;
   onChange: (isOn: boolean) => void;
@@ -18,7 +18,6 @@ export function SwitchRow({ isOn, onChange, ...rowProps }: SwitchRowProps) {
       control={
         <Switch
           aria-label={rowProps.label}
-          disabled={rowProps.isDisabled}
           value={isOn}
           onValueChange={onChange}
           trackColor={{ false: colors.outline, true: colors.primary }}

@@ -11,7 +11,7 @@ import { IconButton } from './IconButton';
 
 interface TextFieldProps extends Omit<
   ComponentProps<typeof TextInput>,
-  'style'
+  'style' | 'onFocus' | 'onBlur'
 > {
   label: string;
   value: string;
@@ -61,16 +61,11 @@ export function TextField({
             aria-label={label}
             autoCapitalize={isCode ? 'none' : 'sentences'}
             autoCorrect={!isCode}
+            smartInsertDelete={!isCode}
             placeholderTextColor={colors.onSurfaceVariant}
             {...inputProps}
-            onFocus={event => {
-              setIsFocused(true);
-              inputProps.onFocus?.(event);
-            }}
-            onBlur={event => {
-              setIsFocused(false);
-              inputProps.onBlur?.(event);
-            }}
+            onFocus={() => setIsFocused(true)}
+            onBlur={() => setIsFocused(false)}
             style={[
               styles.input,
               !isLabelHidden && styles.labelledInput,

@@ -1,23 +1,19 @@
 import { createContext, use } from 'react';
+import { Platform } from 'react-native';
 import { spacing } from '../theme/metrics';
-import { useBottomInset } from './ScreenFrame';
 
-/** The height of the screen's floating button and snackbar, with their margins. */
-export const OverlayHeightContext = createContext(0);
-
-/** Fits one snackbar, so that a list scrolled to its end does not jump when the bar hides. */
-const MIN_BOTTOM_PADDING = 88;
+/** The padding that keeps the last row clear of the screen's overlay and safe area. */
+export const BottomPaddingContext = createContext(0);
 
 /** The margins and keyboard behaviour of a screen's scroll view or list. */
 export function useScrollProps() {
-  const bottomInset = useBottomInset();
-  const overlayHeight = use(OverlayHeightContext);
   return {
-    keyboardDismissMode: 'interactive',
+    // Android has no interactive dismissal.
+    keyboardDismissMode: Platform.OS === 'android' ? 'on-drag' : 'interactive',
     keyboardShouldPersistTaps: 'handled',
     contentContainerStyle: {
       paddingHorizontal: spacing.lg,
-      paddingBottom: bottomInset + Math.max(overlayHeight, MIN_BOTTOM_PADDING),
+      paddingBottom: use(BottomPaddingContext),
     },
   } as const;
 }

@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { AppText } from '../components/AppText';
 import { Icon, type IconName } from '../components/Icon';
 import { Touchable } from '../components/Touchable';
@@ -15,19 +15,25 @@ const TAB_ICONS: Record<keyof HomeTabParamList, IconName> = {
   Settings: 'settings',
 };
 
+/** iOS has no traits for `tablist` and `tab`. VoiceOver reads a tab bar's buttons as tabs. */
+const ROLES =
+  Platform.OS === 'ios'
+    ? ({ bar: { accessibilityRole: 'tabbar' }, tab: 'button' } as const)
+    : ({ bar: { role: 'tablist' }, tab: 'tab' } as const);
+
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
     <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
-      <View role="tablist" style={styles.tabs}>
+      <View {...ROLES.bar} collapsable={false} style={styles.tabs}>
         {state.routes.map((route, index) => {
           const name = route.name as keyof HomeTabParamList;
           const isSelected = index === state.index;
           return (
             <Touchable
               key={route.key}
-              role="tab"
+              role={ROLES.tab}
               aria-selected={isSelected}
               onPress={() => {
                 navigation.emit({

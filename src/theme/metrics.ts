@@ -24,8 +24,6 @@ export const sizes = {
   row: 54,
   maxContentWidth: 640,
   maxWideContentWidth: 1080,
-  /** From this window width, a screen may show two columns. */
-  wideLayoutWidth: 760,
 } as const;
 
 export const shadows = {

@@ -30,5 +30,8 @@ export const typography = {
 
 export type TextVariant = keyof typeof typography;
 
-/** Limits text in a control whose width is fixed, such as a tab or calendar day. */
+/** Limits titles, and text in a control whose width is fixed, such as a tab. */
 export const COMPACT_MAX_FONT_SCALE = 1.4;
+
+/** Limits text that does not scroll, so that it leaves room for the content. */
+export const PINNED_MAX_FONT_SCALE = 2;

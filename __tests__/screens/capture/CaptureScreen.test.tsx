@@ -5,6 +5,7 @@ import {
   userEvent,
   waitFor,
 } from '@testing-library/react-native';
+import { DeviceEventEmitter } from 'react-native';
 import { VaultError } from '../../../src/vault/VaultError';
 import {
   DAILY_PATH,
@@ -15,6 +16,8 @@ import {
 } from '../../../test/captureScreen';
 import { pressButton, renderApp } from '../../../test/renderApp';
 import { findCheckbox, pressCheckbox } from '../../../test/screenQueries';
+
+jest.useFakeTimers();
 
 async function saveTask(text) {
   await enterTask(text);
@@ -42,6 +45,23 @@ test('Save is disabled while the text has only fields', async () => {
   await renderCapture();
   await enterTask('tomorrow #home');
   expect(screen.getByRole('button', { name: 'Save task' })).toBeDisabled();
+});
+
+test('the header offers Save while the keyboard is visible', async () => {
+  const { vaultFs } = await renderCapture();
+  await enterTask('Buy milk');
+  await act(() =>
+    DeviceEventEmitter.emit('keyboardDidShow', {
+      endCoordinates: { height: 336 },
+    }),
+  );
+
+  await pressButton('Save');
+  await act(() => DeviceEventEmitter.emit('keyboardDidHide', {}));
+
+  await findCheckbox('Buy milk');
+  expect(vaultFs.getContent(DAILY_PATH)).toBe('## Tasks\n- [ ] Buy milk\n');
+  expect(screen.queryByRole('button', { name: 'Save' })).toBeNull();
 });
 
 test('Return saves once, however often it is pressed, and clears the field', async () => {

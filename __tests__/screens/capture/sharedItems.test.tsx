@@ -13,6 +13,8 @@ import {
 } from '../../../test/renderApp';
 import { findCheckbox } from '../../../test/screenQueries';
 
+jest.useFakeTimers();
+
 const PAGE_LINK =
   'checkline://capture?url=https%3A%2F%2Fexample.com%2Fa&title=Friday%20news';
 const PAGE_LINE = '- [ ] [Friday news](https://example.com/a)';

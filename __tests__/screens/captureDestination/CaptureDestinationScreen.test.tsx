@@ -4,6 +4,8 @@ import { renderCapture } from '../../../test/captureScreen';
 import { pressButton } from '../../../test/renderApp';
 import { readSettings, SETTINGS_PATH } from '../../../test/screenQueries';
 
+jest.useFakeTimers();
+
 async function renderDestination() {
   const services = await renderCapture({ files: { 'Journal/Old.md': '' } });
   await pressButton('Change where tasks are saved');

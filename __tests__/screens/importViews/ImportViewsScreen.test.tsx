@@ -3,6 +3,8 @@ import { VaultError } from '../../../src/vault/VaultError';
 import { pressButton, renderAppWithVault } from '../../../test/renderApp';
 import { readStoredViews } from '../../../test/viewEditorActions';
 
+jest.useFakeTimers();
+
 const IMPORT_BUTTON = /^Import from your notes/;
 const NOTE = '## Waiting\n```tasks\ntags include #waiting\n```\n';
 

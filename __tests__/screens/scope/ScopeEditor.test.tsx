@@ -16,6 +16,8 @@ import {
   SETTINGS_PATH,
 } from '../../../test/screenQueries';
 
+jest.useFakeTimers();
+
 const FILTER_LABEL = 'Only lines that contain';
 const files = {
   'Home.md': `- [ ] #task Pay rent 📅 ${TODAY}\n- [ ] Buy milk 📅 ${TODAY}\n`,

@@ -2,12 +2,15 @@ import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { pressButton, renderAppWithVault } from '../../../test/renderApp';
 import { enterText } from '../../../test/viewEditorActions';
 
+jest.useFakeTimers();
+
 let services;
 
 beforeEach(async () => {
   services = await renderAppWithVault({
     files: {
       'Home.md': '- [ ] Pay rent\n- [x] Pay the plumber\n- [ ] Sow beans',
+      'Work.md': "- [ ] Read Sam's report",
     },
   });
   await pressButton('Search');
@@ -20,6 +23,12 @@ test('lists the open and finished tasks that match', async () => {
   expect(
     screen.getByRole('checkbox', { name: 'Pay the plumber' }),
   ).toBeChecked();
+});
+
+test('the curly apostrophe of the iOS keyboard matches a straight one', async () => {
+  await enterText('Search tasks', 'sam’s');
+
+  expect(await screen.findByText("Read Sam's report")).toBeOnTheScreen();
 });
 
 test('says when nothing matches', async () => {

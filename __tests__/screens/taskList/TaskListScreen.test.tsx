@@ -8,6 +8,8 @@ import {
 } from '../../../test/renderApp';
 import { pressCheckbox, queryCheckbox } from '../../../test/screenQueries';
 
+jest.useFakeTimers();
+
 const RENT_LINE = '- [ ] Pay rent 📅 2027-01-11';
 
 async function openTaskList(content = RENT_LINE) {

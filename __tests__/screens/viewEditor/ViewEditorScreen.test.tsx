@@ -7,6 +7,8 @@ import {
 } from '../../../test/renderApp';
 import { enterText, readStoredViews } from '../../../test/viewEditorActions';
 
+jest.useFakeTimers();
+
 let services;
 
 beforeEach(async () => {

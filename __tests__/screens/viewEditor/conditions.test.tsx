@@ -6,6 +6,8 @@ import {
   selectOption,
 } from '../../../test/viewEditorActions';
 
+jest.useFakeTimers();
+
 const files = {
   'Home/Jobs.md': [
     '- [ ] Book the dentist 📅 2027-01-13',

@@ -2,6 +2,8 @@ import { screen } from '@testing-library/react-native';
 import { pressButton, renderAppWithVault } from '../../../test/renderApp';
 import { enterText, selectOption } from '../../../test/viewEditorActions';
 
+jest.useFakeTimers();
+
 async function openQueryEditor(extraFiles = {}) {
   const services = await renderAppWithVault({
     files: {

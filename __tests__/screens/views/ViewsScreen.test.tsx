@@ -17,6 +17,8 @@ import {
   SETTINGS_PATH,
 } from '../../../test/screenQueries';
 
+jest.useFakeTimers();
+
 const files = { 'Home.md': `- [ ] Pay rent 📅 ${TODAY}\n` };
 
 function renderViews(views: object[]) {
@@ -126,7 +128,7 @@ test('the empty state adds a view from a template', async () => {
   const { vaultFs } = await renderViews([]);
   await screen.findByText('No views yet — create one');
 
-  await pressButton('Today, 1');
+  await pressButton('Today, 1 task');
 
   expect(await findCheckbox('Pay rent')).toBeOnTheScreen();
   expect(readViewNames(vaultFs)).toEqual(['Today']);

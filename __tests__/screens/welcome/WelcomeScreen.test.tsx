@@ -2,6 +2,8 @@ import { screen } from '@testing-library/react-native';
 import { createTestServices } from '../../../test/createTestServices';
 import { pressButton, renderApp } from '../../../test/renderApp';
 
+jest.useFakeTimers();
+
 test('acceptance 1: choosing a vault on a fresh install lists its subdirectories', async () => {
   const files = { 'Daily/2027-01-12.md': '', 'Projects/Garden.md': '' };
   await renderApp(createTestServices({ files }));

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 import { addMonths, getDateParts } from '../../core/dates/isoDate';
 import type { IsoDate } from '../../core/dates/types';
 import {
@@ -29,21 +29,34 @@ export function Calendar({ value, today, onSelect }: CalendarProps) {
   const [monthStart, setMonthStart] = useState(() =>
     getStartOfMonth(value !== null && value > today ? value : today),
   );
+
+  function changeMonth(monthOffset: number) {
+    const nextMonthStart = addMonths(monthStart, monthOffset);
+    setMonthStart(nextMonthStart);
+    AccessibilityInfo.announceForAccessibility(
+      formatMonthAndYear(nextMonthStart),
+    );
+  }
+
   return (
     <View>
       <View style={styles.header}>
-        <AppText variant="bodyStrong" aria-live="polite" style={styles.month}>
+        <AppText
+          variant="bodyStrong"
+          maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+          style={styles.month}
+        >
           {formatMonthAndYear(monthStart)}
         </AppText>
         <IconButton
           icon="chevronLeft"
           label={t('common.calendar.previousMonth')}
-          onPress={() => setMonthStart(addMonths(monthStart, -1))}
+          onPress={() => changeMonth(-1)}
         />
         <IconButton
           icon="chevronRight"
           label={t('common.calendar.nextMonth')}
-          onPress={() => setMonthStart(addMonths(monthStart, 1))}
+          onPress={() => changeMonth(1)}
         />
       </View>
       <View aria-hidden style={styles.week}>

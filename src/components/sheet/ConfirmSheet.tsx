@@ -5,7 +5,7 @@ import { Sheet, type SheetProps } from './Sheet';
 
 interface ConfirmSheetProps extends Pick<
   SheetProps,
-  'isOpen' | 'title' | 'onClose' | 'onHidden' | 'children'
+  'isOpen' | 'title' | 'onClose' | 'onHidden'
 > {
   message: string;
   confirmLabel: string;
@@ -21,7 +21,6 @@ export function ConfirmSheet({
   cancelLabel,
   isDestructive = false,
   onConfirm,
-  children,
   ...sheetProps
 }: ConfirmSheetProps) {
   const { t } = useTranslation();
@@ -44,7 +43,6 @@ export function ConfirmSheet({
       }
     >
       <AppText color="onSurfaceVariant">{message}</AppText>
-      {children}
     </Sheet>
   );
 }

@@ -3,7 +3,7 @@ import {
   usePreventRemove,
   type NavigationAction,
 } from '@react-navigation/native';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from './ConfirmSheet';
 
@@ -14,7 +14,15 @@ export function DiscardChangesSheet({ hasChanges }: { hasChanges: boolean }) {
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(
     null,
   );
+  const confirmedAction = useRef<NavigationAction | null>(null);
   usePreventRemove(hasChanges, ({ data }) => setBlockedAction(data.action));
+
+  /** Removing the screen earlier would unmount the sheet during its animation. */
+  function dispatchConfirmedAction() {
+    if (confirmedAction.current) navigation.dispatch(confirmedAction.current);
+    confirmedAction.current = null;
+  }
+
   return (
     <ConfirmSheet
       isOpen={blockedAction !== null}
@@ -25,9 +33,10 @@ export function DiscardChangesSheet({ hasChanges }: { hasChanges: boolean }) {
       isDestructive
       onClose={() => setBlockedAction(null)}
       onConfirm={() => {
+        confirmedAction.current = blockedAction;
         setBlockedAction(null);
-        if (blockedAction) navigation.dispatch(blockedAction);
       }}
+      onHidden={dispatchConfirmedAction}
     />
   );
 }

@@ -1,6 +1,7 @@
-import { useState } from 'react';
+import { useState, type ComponentRef, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList, StyleSheet, type TextInput } from 'react-native';
+import { foldSearchText } from '../../core/views/searchTasks';
 import { spacing } from '../../theme/metrics';
 import { AppText } from '../AppText';
 import { Divider } from '../Divider';
@@ -32,13 +33,16 @@ export function OptionList<Value extends string>({
   onSelect,
   parseTypedValue,
   searchPlaceholder,
-}: OptionListProps<Value>) {
+  searchRef,
+}: OptionListProps<Value> & {
+  searchRef: Ref<ComponentRef<typeof TextInput>>;
+}) {
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
   const typedText = searchText.trim();
-  const searchKey = createSearchKey(typedText);
+  const searchKey = foldSearchText(typedText);
   const visibleOptions = options.filter(option =>
-    createSearchKey(option.label).includes(searchKey),
+    foldSearchText(option.label).includes(searchKey),
   );
   const typedValue = typedText ? (parseTypedValue?.(typedText) ?? null) : null;
   if (
@@ -64,6 +68,7 @@ export function OptionList<Value extends string>({
       {(parseTypedValue ||
         options.length > MAX_OPTION_COUNT_WITHOUT_SEARCH) && (
         <TextField
+          ref={searchRef}
           label={t('common.picker.search')}
           placeholder={searchPlaceholder ?? t('common.picker.search')}
           icon="search"
@@ -72,7 +77,6 @@ export function OptionList<Value extends string>({
           onSubmitEditing={submitSearch}
           autoCapitalize="none"
           autoCorrect={false}
-          autoFocus={options.length === 0}
           returnKeyType="done"
           isClearable
           isLabelHidden
@@ -105,10 +109,6 @@ export function OptionList<Value extends string>({
       />
     </>
   );
-}
-
-function createSearchKey(text: string): string {
-  return text.normalize().toLowerCase();
 }
 
 const styles = StyleSheet.create({

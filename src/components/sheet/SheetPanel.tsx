@@ -14,6 +14,7 @@ import Animated, {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 import { radius, sizes, spacing } from '../../theme/metrics';
+import { PINNED_MAX_FONT_SCALE } from '../../theme/typography';
 import { createStyleHook } from '../../theme/usePalette';
 import { AppText } from '../AppText';
 import { Touchable } from '../Touchable';
@@ -95,6 +96,7 @@ export function SheetPanel({
                   role="heading"
                   variant="heading"
                   numberOfLines={3}
+                  maxFontSizeMultiplier={PINNED_MAX_FONT_SCALE}
                   style={styles.title}
                 >
                   {title}

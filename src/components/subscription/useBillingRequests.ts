@@ -43,7 +43,6 @@ export function useBillingRequests() {
 
   return {
     activeRequest,
-    outcome,
     banner: outcome && {
       tone: TONES_BY_OUTCOME[outcome],
       message: t(`subscription.result.${outcome}`),

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { shortenUrl } from '../../core/capture/sharedItem';
 import { noticeShown } from '../../store/feedbackSlice';
 import { useAppDispatch } from '../../store/hooks';
 import { ListRow } from '../ListRow';
@@ -16,7 +17,7 @@ export function isSafeUrl(url: string | null): url is string {
   return url !== null && SAFE_URL_PATTERN.test(url);
 }
 
-/** Shows the URL, because the task's text shows only the link's label. */
+/** Shows the URL's host, because the task's text shows only the link's label. */
 export function OpenLinkRow({ url, onPress }: OpenLinkRowProps) {
   const { t } = useTranslation();
   const { linkOpener } = useServices();
@@ -33,7 +34,11 @@ export function OpenLinkRow({ url, onPress }: OpenLinkRowProps) {
     <ListRow
       icon="link"
       label={t('tasks.actions.openLink')}
-      value={url}
+      value={
+        /^message:/i.test(url)
+          ? t('capture.mailMessage')
+          : shortenUrl(url).split(/[/?#]/)[0]
+      }
       trailingIcon="external"
       onPress={() => void openLink()}
     />

@@ -38,7 +38,10 @@ export function RescheduleButtons({ onSelect }: RescheduleButtonsProps) {
             aria-label={label}
             accessibilityHint={dateLabel}
             onPress={() => onSelect(target)}
-            style={[styles.button, !isStacked && styles.equalWidth]}
+            style={[
+              styles.button,
+              isStacked ? styles.stackedButton : styles.equalWidth,
+            ]}
           >
             <Icon name={icon} color="onPrimaryContainer" />
             <AppText variant="label" color="onPrimaryContainer">
@@ -63,6 +66,12 @@ const useStyles = createStyleHook(colors => ({
     paddingVertical: 10,
     borderRadius: radius.tile,
     backgroundColor: colors.primaryContainer,
+  },
+  stackedButton: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.md,
+    paddingHorizontal: spacing.lg,
   },
   equalWidth: { flex: 1 },
 }));

@@ -1,26 +1,13 @@
-import { createContext, use, useState } from 'react';
-import type { IsoDate } from '../../core/dates/types';
-import type { Task, TaskStatus } from '../../core/tasks/types';
+import { createContext, use } from 'react';
+import type { Task } from '../../core/tasks/types';
 
-export interface TaskActions {
+interface TaskActions {
   /** Completes an open task and reopens a finished one. */
   toggleTask: (task: Task) => void;
   openActionSheet: (task: Task) => void;
 }
 
-/** A status change that a row shows before its list is updated. */
-export interface PendingChange {
-  status: TaskStatus;
-  isSaved: boolean;
-  nextOccurrenceDate: IsoDate | null;
-}
-
 export const TaskActionsContext = createContext<TaskActions | null>(null);
-
-/** Keyed by the id that the task had before the change. */
-export const PendingChangesContext = createContext<
-  ReadonlyMap<string, PendingChange>
->(new Map());
 
 export function useTaskActions(): TaskActions {
   const taskActions = use(TaskActionsContext);
@@ -28,18 +15,4 @@ export function useTaskActions(): TaskActions {
     throw new Error('useTaskActions requires a TaskActionsProvider');
   }
   return taskActions;
-}
-
-/**
- * Returns the previous `value` while a change is pending, so that the changed
- * row stays briefly and no row moves during a series of taps. `value` must be
- * a prop or memoized.
- */
-export function useRetainedValue<Value>(value: Value): Value {
-  const isRetained = use(PendingChangesContext).size > 0;
-  const [retainedValue, setRetainedValue] = useState(value);
-  if (!isRetained && retainedValue !== value) {
-    setRetainedValue(value);
-  }
-  return isRetained ? retainedValue : value;
 }

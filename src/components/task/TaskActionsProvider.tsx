@@ -1,11 +1,9 @@
 import { useMemo, useState, type ReactNode } from 'react';
 import { isTaskOpen } from '../../core/tasks/taskDate';
 import type { Task } from '../../core/tasks/types';
+import { PendingChangesContext } from './PendingChangesContext';
 import { TaskActionSheet } from './TaskActionSheet';
-import {
-  PendingChangesContext,
-  TaskActionsContext,
-} from './TaskActionsContext';
+import { TaskActionsContext } from './TaskActionsContext';
 import { usePendingChanges } from './usePendingChanges';
 
 /** Mounts the one action sheet that every task row of the app opens. */

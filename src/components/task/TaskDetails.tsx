@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { IsoDate } from '../../core/dates/types';
-import { getBaseName, removeNoteExtension } from '../../core/paths';
 import type { Task } from '../../core/tasks/types';
+import { getNoteName } from '../../core/views/taskProperties';
 import { formatDayAndMonth } from '../../i18n/dateLabels';
 import { getPriorityLabel } from '../../i18n/taskLabels';
 import { spacing } from '../../theme/metrics';
+import { typography } from '../../theme/typography';
 import { AppText } from '../AppText';
 import { Icon, type IconName } from '../Icon';
 
@@ -25,7 +26,7 @@ export function TaskDetails({
   const tags = task.tags.filter(tag => !displayText.includes(tag));
   return (
     <View style={styles.details}>
-      <Detail icon="note" text={removeNoteExtension(getBaseName(task.path))} />
+      <Detail icon="note" text={getNoteName(task)} />
       {task.priority !== 'none' && (
         <Detail icon="priority" text={getPriorityLabel(task.priority)} />
       )}
@@ -55,9 +56,10 @@ export function TaskDetails({
 }
 
 function Detail({ icon, text }: { icon: IconName; text: string | null }) {
+  const { fontScale } = useWindowDimensions();
   return (
     <View style={styles.detail}>
-      <Icon name={icon} size={13} />
+      <Icon name={icon} size={typography.caption.fontSize * fontScale} />
       {text !== null && (
         <AppText
           variant="caption"

@@ -1,5 +1,5 @@
 import { memo, useMemo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ScrollViewProps } from 'react-native';
 import Animated, { LinearTransition } from 'react-native-reanimated';
 import type { Task } from '../../core/tasks/types';
 import type { TaskGroup } from '../../core/views/types';
@@ -12,11 +12,11 @@ import { Divider } from '../Divider';
 import { SectionLabel } from '../SectionLabel';
 import { useScrollProps } from '../useScrollProps';
 import { useVaultRefreshControl } from '../useVaultRefreshControl';
-import { useRetainedValue } from './TaskActionsContext';
+import { useRetainedValue } from './PendingChangesContext';
 import { TaskRow } from './TaskRow';
 
-interface TaskListProps {
-  groups: readonly TaskGroup[];
+interface TaskListProps extends Pick<ScrollViewProps, 'onScroll'> {
+  groups?: readonly TaskGroup[];
   /** Scrolls with the rows. Its children are separated by the standard gap. */
   header?: ReactNode;
   empty?: ReactNode;
@@ -29,13 +29,15 @@ interface ListItem {
   indexInGroup: number;
 }
 
+const NO_GROUPS: TaskGroup[] = [];
 const ROW_TRANSITION = LinearTransition.duration(durations.medium);
 
 export function TaskList({
-  groups,
+  groups = NO_GROUPS,
   header,
   empty,
   isRefreshable = false,
+  onScroll,
 }: TaskListProps) {
   const scrollProps = useScrollProps();
   const refreshControl = useVaultRefreshControl();
@@ -54,12 +56,15 @@ export function TaskList({
   return (
     <Animated.FlatList
       {...scrollProps}
+      onScroll={onScroll}
       data={items}
       keyExtractor={getItemKey}
       renderItem={renderItem}
       itemLayoutAnimation={ROW_TRANSITION}
       initialNumToRender={14}
       windowSize={9}
+      // Memoizes the cells, so that typing in the header renders none of them.
+      strictMode
       // Clipping would blur a text field in the header on Android.
       removeClippedSubviews={false}
       refreshControl={isRefreshable ? refreshControl : undefined}

@@ -13,16 +13,16 @@ import {
 import { useAppSelector } from '../../store/hooks';
 import { selectToday } from '../../store/sessionSlice';
 import { spacing } from '../../theme/metrics';
-import { useIsStackedLayout } from '../../theme/useLayout';
+import { useIsNarrowLayout, useIsStackedLayout } from '../../theme/useLayout';
 import { usePalette } from '../../theme/usePalette';
 import { AppText } from '../AppText';
 import { Badge } from '../Badge';
 import { Touchable } from '../Touchable';
 import {
   PendingChangesContext,
-  useTaskActions,
   type PendingChange,
-} from './TaskActionsContext';
+} from './PendingChangesContext';
+import { useTaskActions } from './TaskActionsContext';
 import { ROW_PADDING, TaskCheckbox } from './TaskCheckbox';
 import { TaskDetails } from './TaskDetails';
 
@@ -49,6 +49,7 @@ const TaskRowContent = memo(function TaskRowContent({
   const { t } = useTranslation();
   const colors = usePalette();
   const isStacked = useIsStackedLayout();
+  const isNarrow = useIsNarrowLayout();
   const today = useAppSelector(selectToday);
   const { toggleTask, openActionSheet } = useTaskActions();
   const status = pendingChange?.status ?? task.status;
@@ -73,7 +74,13 @@ const TaskRowContent = memo(function TaskRowContent({
         onPress={() => openActionSheet(task)}
         style={styles.body}
       >
-        <View style={[styles.summary, !isStacked && styles.summaryRow]}>
+        <View
+          style={[
+            styles.summary,
+            !isStacked && styles.summaryRow,
+            isNarrow && !isStacked && !isCompact && styles.wrappedSummary,
+          ]}
+        >
           <AppText
             color={isOpen ? 'onSurface' : 'onSurfaceVariant'}
             numberOfLines={isCompact && !isStacked ? 1 : 4}
@@ -108,6 +115,8 @@ const styles = StyleSheet.create({
   body: { flex: 1, gap: 2, paddingVertical: ROW_PADDING },
   summary: { alignItems: 'flex-start', columnGap: spacing.sm, rowGap: 2 },
   summaryRow: { flexDirection: 'row' },
+  // The badge moves below text that needs the full width.
+  wrappedSummary: { flexWrap: 'wrap' },
   text: { flexGrow: 1, flexShrink: 1, maxWidth: '100%' },
   finishedText: { textDecorationLine: 'line-through' },
 });

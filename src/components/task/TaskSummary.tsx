@@ -1,12 +1,11 @@
 import { StyleSheet, View } from 'react-native';
-import { getBaseName, removeNoteExtension } from '../../core/paths';
 import { stripMarkdown } from '../../core/markdown/plainText';
 import type { Task } from '../../core/tasks/types';
+import { getNoteName } from '../../core/views/taskProperties';
 import { getDateBadge, getTaskTitle } from '../../i18n/taskLabels';
 import { useAppSelector } from '../../store/hooks';
 import { selectToday } from '../../store/sessionSlice';
 import { spacing } from '../../theme/metrics';
-import { useIsStackedLayout } from '../../theme/useLayout';
 import { AppText } from '../AppText';
 import { Badge } from '../Badge';
 import { TaskCheckbox } from './TaskCheckbox';
@@ -19,10 +18,9 @@ interface TaskSummaryProps {
 /** The head of the action sheet: the whole text, its location and its repeat rule. */
 export function TaskSummary({ task, onToggle }: TaskSummaryProps) {
   const today = useAppSelector(selectToday);
-  const isStacked = useIsStackedLayout();
   const title = getTaskTitle(task);
   const badge = getDateBadge(task, today);
-  const noteName = removeNoteExtension(getBaseName(task.path));
+  const noteName = getNoteName(task);
   const heading = stripMarkdown(task.heading ?? '');
   const location =
     heading === '' || heading === noteName
@@ -37,7 +35,7 @@ export function TaskSummary({ task, onToggle }: TaskSummaryProps) {
         onPress={onToggle}
       />
       <View style={styles.body}>
-        <View style={[styles.titleBlock, !isStacked && styles.row]}>
+        <View style={styles.titleBlock}>
           <AppText role="heading" variant="heading" style={styles.title}>
             {title}
           </AppText>
@@ -53,8 +51,19 @@ export function TaskSummary({ task, onToggle }: TaskSummaryProps) {
 
 const styles = StyleSheet.create({
   summary: { flexDirection: 'row', marginTop: -spacing.sm },
-  body: { flex: 1, paddingTop: spacing.md, paddingBottom: spacing.xs },
-  titleBlock: { alignItems: 'flex-start', columnGap: spacing.sm },
-  row: { flexDirection: 'row' },
+  body: {
+    flex: 1,
+    gap: spacing.xs,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.xs,
+  },
+  // The badge moves below a title that needs the full width.
+  titleBlock: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-start',
+    columnGap: spacing.sm,
+    rowGap: spacing.xs,
+  },
   title: { flexGrow: 1, flexShrink: 1, maxWidth: '100%' },
 });

@@ -3,7 +3,7 @@ import type { Task, TaskAction } from '../../core/tasks/types';
 import { selectLastChange } from '../../store/feedbackSlice';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { performTaskAction } from '../../store/taskThunks';
-import type { PendingChange } from './TaskActionsContext';
+import type { PendingChange } from './PendingChangesContext';
 
 const RESULTING_STATUSES = {
   complete: 'done',

@@ -6,11 +6,16 @@ import { createDefaultSortKeys } from './sortKeys';
 
 export type SearchIndex = readonly { task: Task; foldedText: string }[];
 
+/** Also straightens quotation marks, which the iOS keyboard types as curly ones. */
+export function foldSearchText(text: string): string {
+  return foldText(text).replace(/[‘’]/g, "'").replace(/[“”]/g, '"');
+}
+
 /** Folds each task's text once, instead of once for each search. */
 export function createSearchIndex(tasks: readonly Task[]): SearchIndex {
   return tasks.map(task => ({
     task,
-    foldedText: foldText(
+    foldedText: foldSearchText(
       `${task.text}\n${task.heading ?? ''}\n${removeNoteExtension(task.path)}`,
     ),
   }));
@@ -22,7 +27,7 @@ export function searchTasks(
   searchText: string,
   context: TaskContext,
 ): Task[] {
-  const words = foldText(searchText).match(/\S+/g);
+  const words = foldSearchText(searchText).match(/\S+/g);
   if (!words) return [];
   const tasks = words
     .reduce(

@@ -23,6 +23,7 @@ export const settings = {
   deviceSection: 'This device only',
   vault: 'Vault',
   textSize: 'Text size',
+  textSizeDetail: 'In widgets',
   textSizes: { S: 'Small', M: 'Medium', L: 'Large' },
   rowCount: 'Widget rows',
   privacy: {

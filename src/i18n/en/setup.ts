@@ -37,7 +37,7 @@ export const setup = {
     collapse: 'Hide folders in {{name}}',
     nothingSelected: 'Tick at least one folder.',
     globalFilter: 'Only lines that contain',
-    globalFilterPlaceholder: 'Optional, such as #task',
+    globalFilterPlaceholder: '#task (optional)',
     format: 'Write new dates as',
     formats: { emoji: 'Emoji', dataview: 'Inline field' },
     exampleTask: 'Pay rent',

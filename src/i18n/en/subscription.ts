@@ -77,9 +77,10 @@ export const subscription = {
       small: 'Your next tasks in one square.',
       medium: 'Tasks with their dates, and + to capture.',
       large: 'A longer list, in the view’s groups.',
-      extraLarge: 'Two views at once, where your device offers this size.',
+      extraLarge: 'Two views at once, on larger screens.',
       lockScreen: 'What is due, without unlocking.',
     },
+    lockScreenTime: '9:41',
     stepsTitle: 'How to add it',
     steps: {
       ios: [

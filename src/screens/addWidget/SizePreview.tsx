@@ -1,4 +1,6 @@
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
 import { WidgetHero } from '../../components/widget/WidgetHero';
 import { WidgetPreview } from '../../components/widget/WidgetPreview';
 import { darkColors } from '../../theme/colors';
@@ -14,6 +16,7 @@ export const SIZE_OPTIONS = [
 export type SizeOption = (typeof SIZE_OPTIONS)[number];
 
 export function SizePreview({ size }: { size: SizeOption }) {
+  const { t } = useTranslation();
   if (size !== 'lockScreen') {
     return (
       <WidgetHero>
@@ -26,6 +29,14 @@ export function SizePreview({ size }: { size: SizeOption }) {
   return (
     <View style={styles.lockScreen}>
       <WidgetPreview family="inline" />
+      <AppText
+        aria-hidden
+        variant="title"
+        allowFontScaling={false}
+        style={styles.clock}
+      >
+        {t('subscription.addWidget.lockScreenTime')}
+      </AppText>
       <View style={styles.row}>
         <WidgetPreview family="rectangular" />
         <WidgetPreview family="circular" />
@@ -37,10 +48,10 @@ export function SizePreview({ size }: { size: SizeOption }) {
 const styles = StyleSheet.create({
   lockScreen: {
     alignItems: 'center',
-    gap: spacing.xl,
-    paddingVertical: spacing.xxl,
+    paddingVertical: spacing.xl,
     borderRadius: radius.sheet,
     backgroundColor: darkColors.surface,
   },
+  clock: { fontSize: 72, lineHeight: 84, color: darkColors.onSurface },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
 });

@@ -16,7 +16,7 @@ import { saveCapture } from '../../store/captureThunks';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { includeDirectory } from '../../store/settingsThunks';
 import { radius, shadows } from '../../theme/metrics';
-import { useCaptureRoute } from './useSharedItem';
+import { useCaptureRoute } from './useCaptureRoute';
 
 export function LinkNoticeBanner() {
   const { t } = useTranslation();

@@ -1,5 +1,11 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useRef, useState, type ComponentRef } from 'react';
+import {
+  useCallback,
+  useEffect,
+  useRef,
+  useState,
+  type ComponentRef,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 import { Card } from '../../components/Card';
@@ -13,6 +19,7 @@ import type { CaptureDraft } from '../../core/capture/types';
 import { updateDrafts } from '../../store/captureDraftThunks';
 import {
   selectCapturePreview,
+  selectConfirmedCapture,
   selectDraft,
 } from '../../store/captureSelectors';
 import { draftChanged } from '../../store/captureSlice';
@@ -21,10 +28,11 @@ import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectTags } from '../../store/taskSelectors';
 import { spacing } from '../../theme/metrics';
 import { createStyleHook } from '../../theme/usePalette';
-import { FieldChips, SuggestionChips, type PickerTarget } from './FieldChips';
+import { FieldChips, type PickerTarget } from './FieldChips';
 import { FieldPickers } from './FieldPickers';
 import { HighlightedInput } from './HighlightedInput';
 import { SharedLinkRow } from './SharedLinkRow';
+import { SuggestionChips } from './SuggestionChips';
 
 const BORDER_WIDTH = 2;
 
@@ -36,6 +44,9 @@ export function CaptureComposer() {
   const draft = useAppSelector(selectDraft);
   const preview = useAppSelector(selectCapturePreview);
   const vaultTags = useAppSelector(selectTags);
+  const savedCaptureId = useAppSelector(
+    state => selectConfirmedCapture(state)?.id,
+  );
   const inputRef = useRef<ComponentRef<typeof TextInput>>(null);
   const [isFocused, setIsFocused] = useState(false);
   const [caretIndex, setCaretIndex] = useState(0);
@@ -48,6 +59,10 @@ export function CaptureComposer() {
       return () => inputRef.current?.blur();
     }, [focusInput]),
   );
+
+  useEffect(() => {
+    if (savedCaptureId !== undefined) focusInput();
+  }, [focusInput, savedCaptureId]);
 
   function changeDraft(changedDraft: CaptureDraft) {
     dispatch(updateDrafts(draftChanged(changedDraft)));
@@ -98,10 +113,7 @@ export function CaptureComposer() {
         <FieldChips
           text={draft.text}
           preview={preview}
-          onOpen={target => {
-            inputRef.current?.blur();
-            setPickerTarget(target);
-          }}
+          onOpen={setPickerTarget}
           onDismiss={token => changeDraft(markLiteral(draft, token))}
         />
       )}

@@ -1,10 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
+import { StyleSheet } from 'react-native';
+import { Button, type ButtonProps } from '../../components/Button';
 import { ListCard } from '../../components/ListCard';
 import { Screen } from '../../components/Screen';
 import { TitleHeader } from '../../components/ScreenHeader';
 import { SectionLabel } from '../../components/SectionLabel';
 import { TaskRow } from '../../components/task/TaskRow';
+import { useIsKeyboardVisible } from '../../components/useIsKeyboardVisible';
 import {
   selectCapturePreview,
   selectIsSavingCapture,
@@ -12,6 +14,7 @@ import {
 } from '../../store/captureSelectors';
 import { saveCapture } from '../../store/captureThunks';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { spacing } from '../../theme/metrics';
 import { CaptureComposer } from './CaptureComposer';
 import {
   HeldDraftBanner,
@@ -26,10 +29,25 @@ import { useSharedItem } from './useSharedItem';
 
 export function CaptureScreen() {
   const { t } = useTranslation();
+  const isKeyboardVisible = useIsKeyboardVisible();
   useSharedItem();
   return (
     <Screen
-      header={<TitleHeader title={t('capture.title')} />}
+      header={
+        <TitleHeader
+          title={t('capture.title')}
+          actions={
+            // The keyboard covers the button below the preview.
+            isKeyboardVisible && (
+              <SaveButton
+                label={t('common.save')}
+                size="compact"
+                style={styles.headerButton}
+              />
+            )
+          }
+        />
+      }
       overlay={
         <>
           <SaveErrorBanner />
@@ -43,22 +61,21 @@ export function CaptureScreen() {
       <SectionLabel>{t('capture.preview.title')}</SectionLabel>
       <PreviewCard />
       <ScopeBanner />
-      <SaveButton />
+      <SaveButton label={t('capture.save')} />
       <HeldDraftBanner />
       <JustAddedList />
     </Screen>
   );
 }
 
-function SaveButton() {
-  const { t } = useTranslation();
+function SaveButton(props: Pick<ButtonProps, 'label' | 'size' | 'style'>) {
   const dispatch = useAppDispatch();
   const hasProblem = useAppSelector(
     state => selectCapturePreview(state).problem !== null,
   );
   return (
     <Button
-      label={t('capture.save')}
+      {...props}
       isDisabled={hasProblem}
       isLoading={useAppSelector(selectIsSavingCapture)}
       onPress={() => void dispatch(saveCapture({}))}
@@ -81,3 +98,7 @@ function JustAddedList() {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  headerButton: { alignSelf: 'flex-end', marginRight: spacing.sm },
+});

@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { Chip } from '../../components/Chip';
+import { StyleSheet, View } from 'react-native';
+import { Chip, CHIP_GAP } from '../../components/Chip';
 import type { CapturePreview } from '../../core/capture/previewCapture';
 import type { CaptureToken, TokenKind } from '../../core/capture/types';
 import { getCaptureChips, type CaptureChip } from '../../i18n/captureLabels';
 import { useAppSelector } from '../../store/hooks';
 import { selectToday } from '../../store/sessionSlice';
+import { useIsNarrowLayout } from '../../theme/useLayout';
 import { TOKEN_STYLES } from './tokenStyles';
-import { useIsNarrowLayout } from './useIsNarrowLayout';
 
 export interface PickerTarget {
   kind: TokenKind;
@@ -79,7 +79,7 @@ export function FieldChips({
   }
 
   return (
-    <View style={[styles.row, styles.wrapped]}>
+    <View style={styles.row}>
       {TOKEN_KINDS.flatMap(kind => {
         const kindChips = chips.filter(chip => chip.kind === kind);
         return kindChips.length > 0
@@ -90,34 +90,6 @@ export function FieldChips({
   );
 }
 
-interface SuggestionChipsProps {
-  tags: string[];
-  onSelect: (tag: string) => void;
-}
-
-export function SuggestionChips({ tags, onSelect }: SuggestionChipsProps) {
-  const { t } = useTranslation();
-  return (
-    <ScrollView
-      horizontal
-      keyboardShouldPersistTaps="always"
-      showsHorizontalScrollIndicator={false}
-      contentContainerStyle={styles.row}
-    >
-      {tags.map(tag => (
-        <Chip
-          key={tag}
-          icon="tag"
-          label={tag.slice(1)}
-          accessibilityLabel={t('capture.chips.suggestTag', { tag })}
-          onPress={() => onSelect(tag)}
-        />
-      ))}
-    </ScrollView>
-  );
-}
-
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', columnGap: 6 },
-  wrapped: { flexWrap: 'wrap' },
+  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: CHIP_GAP },
 });

@@ -40,11 +40,11 @@ export function HighlightedInput({
         style={[styles.text, styles.backdrop]}
       >
         {tokens.map(({ kind, startIndex, endIndex }, index) => {
-          const color = colors[TONE_COLORS[TOKEN_STYLES[kind].tone].container];
+          const { container } = TONE_COLORS[TOKEN_STYLES[kind].tone];
           return (
             <Fragment key={startIndex}>
               {value.slice(tokens[index - 1]?.endIndex, startIndex)}
-              <Text style={{ color, backgroundColor: color }}>
+              <Text style={{ backgroundColor: colors[container] }}>
                 {value.slice(startIndex, endIndex)}
               </Text>
             </Fragment>
@@ -72,9 +72,11 @@ const useStyles = createStyleHook(colors => ({
     paddingBottom: spacing.sm,
     fontFamily: fonts.regular,
     fontSize: 19,
-    lineHeight: 28,
+    // iOS does not centre an input's text in its line, so the leading stays small.
+    lineHeight: 26,
   },
-  backdrop: { minHeight: 56, color: colors.surface },
+  // Only an alpha of 0 hides an emoji, and Android treats `transparent` as unset.
+  backdrop: { minHeight: 56, color: `${colors.surface}00` },
   input: {
     color: colors.onSurface,
     outlineWidth: 0,

@@ -12,7 +12,7 @@ import {
 } from '../../store/captureSelectors';
 import { useAppSelector } from '../../store/hooks';
 import { spacing } from '../../theme/metrics';
-import { DestinationSummary } from './DestinationSummary';
+import { DestinationSummary } from '../../components/DestinationSummary';
 
 export function PreviewCard() {
   const { t } = useTranslation();

@@ -1,24 +1,14 @@
-import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
-import { useNavigation, useRoute } from '@react-navigation/native';
 import { useEffect } from 'react';
 import {
   createSharedDraft,
   createTextDraft,
 } from '../../core/capture/sharedItem';
 import type { CaptureDraft } from '../../core/capture/types';
-import type { CaptureParams, HomeTabParamList } from '../../navigation/types';
+import type { CaptureParams } from '../../navigation/types';
 import { updateDrafts } from '../../store/captureDraftThunks';
 import { draftOpened } from '../../store/captureSlice';
 import { useAppDispatch } from '../../store/hooks';
-
-type CaptureProps = BottomTabScreenProps<HomeTabParamList, 'Capture'>;
-
-export function useCaptureRoute() {
-  return {
-    params: useRoute<CaptureProps['route']>().params,
-    navigation: useNavigation<CaptureProps['navigation']>(),
-  };
-}
+import { useCaptureRoute } from './useCaptureRoute';
 
 function createDraft({
   text,

@@ -20,7 +20,7 @@ import { selectToday } from '../../store/sessionSlice';
 import { selectCaptureSettings } from '../../store/settingsSlice';
 import { saveCaptureSettings } from '../../store/settingsThunks';
 import { spacing } from '../../theme/metrics';
-import { DestinationSummary } from '../capture/DestinationSummary';
+import { DestinationSummary } from '../../components/DestinationSummary';
 import { DailyNoteFields } from './DailyNoteFields';
 import { InboxFields } from './InboxFields';
 

@@ -1,9 +1,10 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListCard } from '../../components/ListCard';
 import { ListRow } from '../../components/ListRow';
 import { OptionSheet } from '../../components/sheet/OptionSheet';
 import { TextField } from '../../components/TextField';
+import { useLoadedValue } from '../../components/useLoadedValue';
 import { findPathProblem } from '../../core/capture/destination';
 import { getHeadingText } from '../../core/capture/insertTaskLine';
 import { normalizePath } from '../../core/paths';
@@ -21,15 +22,10 @@ function listDescendantPaths({ children }: DirectoryNode): string[] {
 function useDirectoryPaths(): string[] {
   const dispatch = useAppDispatch();
   const taskDirectories = useAppSelector(selectDirectories);
-  const [paths, setPaths] = useState<string[] | null>(null);
-  useEffect(() => {
-    void dispatch(loadDirectoryTree()).then(action => {
-      if (loadDirectoryTree.fulfilled.match(action)) {
-        setPaths(listDescendantPaths(action.payload));
-      }
-    });
-  }, [dispatch]);
-  return paths ?? taskDirectories;
+  const paths = useLoadedValue(async () =>
+    listDescendantPaths(await dispatch(loadDirectoryTree()).unwrap()),
+  );
+  return paths.status === 'loaded' ? paths.value : taskDirectories;
 }
 
 function parseTypedDirectory(text: string): string | null {

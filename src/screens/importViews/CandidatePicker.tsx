@@ -1,11 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet } from 'react-native';
-import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
-import { useScrollProps } from '../../components/useScrollProps';
 import type { QueryBlock } from '../../core/query/findQueryBlocks';
 import { createImportCandidates } from '../../core/query/importCandidates';
 import { createView } from '../../core/views/templates';
@@ -14,8 +11,7 @@ import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectViews } from '../../store/settingsSlice';
 import { addViews } from '../../store/settingsThunks';
 import { selectTaskContext } from '../../store/taskSelectors';
-import { spacing } from '../../theme/metrics';
-import { CandidateCard } from './CandidateCard';
+import { CandidateList } from './CandidateList';
 
 interface CandidatePickerProps {
   blocks: QueryBlock[];
@@ -28,7 +24,6 @@ export function CandidatePicker({ blocks, header }: CandidatePickerProps) {
   const dispatch = useAppDispatch();
   const views = useAppSelector(selectViews);
   const context = useAppSelector(selectTaskContext);
-  const { contentContainerStyle } = useScrollProps();
   const [selectedKeys, setSelectedKeys] = useState<string[]>([]);
   const [isSaving, setIsSaving] = useState(false);
   const candidates = useMemo(
@@ -58,7 +53,7 @@ export function CandidatePicker({ blocks, header }: CandidatePickerProps) {
     );
     setIsSaving(false);
     if (addViews.rejected.match(action)) {
-      dispatch(noticeShown({ message: action.error.message ?? '' }));
+      dispatch(noticeShown(action.error));
       return;
     }
     dispatch(
@@ -82,33 +77,11 @@ export function CandidatePicker({ blocks, header }: CandidatePickerProps) {
         />
       }
     >
-      <FlatList
-        data={candidates}
-        extraData={selectedKeys}
-        keyExtractor={candidate => `query ${candidate.key}`}
-        contentContainerStyle={[contentContainerStyle, styles.content]}
-        ListHeaderComponent={
-          <AppText
-            variant="secondary"
-            color="onSurfaceVariant"
-            style={styles.introduction}
-          >
-            {t('viewEditor.import.introduction')}
-          </AppText>
-        }
-        renderItem={({ item }) => (
-          <CandidateCard
-            candidate={item}
-            isSelected={selection.includes(item)}
-            onToggle={() => toggleKey(item.key)}
-          />
-        )}
+      <CandidateList
+        candidates={candidates}
+        selection={selection}
+        onToggle={toggleKey}
       />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { gap: spacing.md, paddingBottom: spacing.lg },
-  introduction: { paddingHorizontal: spacing.xs },
-});

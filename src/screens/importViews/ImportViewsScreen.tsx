@@ -1,59 +1,40 @@
-import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/EmptyState';
 import { Progress } from '../../components/Progress';
 import { Screen } from '../../components/Screen';
 import { BarHeader } from '../../components/ScreenHeader';
-import type { QueryBlock } from '../../core/query/findQueryBlocks';
+import { useLoadedValue } from '../../components/useLoadedValue';
 import type { RootScreenProps } from '../../navigation/types';
 import { useAppDispatch } from '../../store/hooks';
 import { loadQueryBlocks } from '../../store/noteThunks';
 import { CandidatePicker } from './CandidatePicker';
-
-type LoadState =
-  | { status: 'loading' }
-  | { status: 'failed'; message: string }
-  | { status: 'loaded'; blocks: QueryBlock[] };
 
 export function ImportViewsScreen({
   navigation,
 }: RootScreenProps<'ImportViews'>) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const [state, setState] = useState<LoadState>({ status: 'loading' });
-
-  useEffect(() => {
-    if (state.status !== 'loading') return;
-    dispatch(loadQueryBlocks())
-      .unwrap()
-      .then(
-        blocks => setState({ status: 'loaded', blocks }),
-        ({ message }: Error) => setState({ status: 'failed', message }),
-      );
-  }, [dispatch, state.status]);
+  const blocks = useLoadedValue(() => dispatch(loadQueryBlocks()).unwrap());
 
   const header = <BarHeader title={t('viewEditor.import.title')} />;
-  if (state.status === 'loaded' && state.blocks.length > 0) {
-    return <CandidatePicker blocks={state.blocks} header={header} />;
+  if (blocks.status === 'loaded' && blocks.value.length > 0) {
+    return <CandidatePicker blocks={blocks.value} header={header} />;
   }
   return (
     <Screen header={header}>
-      {state.status === 'loading' && (
+      {blocks.status === 'loading' && (
         <Progress label={t('viewEditor.import.loading')} />
       )}
-      {state.status === 'failed' && (
+      {blocks.status === 'failed' && (
         <EmptyState
           icon="warning"
           tone="warning"
           title={t('viewEditor.import.failedTitle')}
-          message={state.message}
-          action={{
-            label: t('common.retry'),
-            onPress: () => setState({ status: 'loading' }),
-          }}
+          message={blocks.message}
+          action={{ label: t('common.retry'), onPress: blocks.retry }}
         />
       )}
-      {state.status === 'loaded' && (
+      {blocks.status === 'loaded' && (
         <EmptyState
           icon="code"
           title={t('viewEditor.import.emptyTitle')}

@@ -1,24 +1,41 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import type { Offer } from '../../billing/Billing';
-import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
-import { FeatureRow } from '../../components/FeatureRow';
 import { Progress } from '../../components/Progress';
 import { Screen } from '../../components/Screen';
 import { BarHeader } from '../../components/ScreenHeader';
 import { useServices } from '../../components/ServicesContext';
 import { useBillingRequests } from '../../components/subscription/useBillingRequests';
 import { useSubscriptionStatus } from '../../components/subscription/useSubscriptionStatus';
-import { WidgetHero } from '../../components/widget/WidgetHero';
-import { WidgetPreview } from '../../components/widget/WidgetPreview';
+import { useLoadedValue } from '../../components/useLoadedValue';
 import type { RootScreenProps } from '../../navigation/types';
-import { spacing } from '../../theme/metrics';
-import { useIsStackedLayout } from '../../theme/useLayout';
+import { useIsShortLayout } from '../../theme/useLayout';
 import { LegalNotice } from './LegalNotice';
 import { OfferCard } from './OfferCard';
-import { useOffer } from './useOffer';
+import { PaywallPitch } from './PaywallPitch';
+
+export function PaywallScreen({ navigation }: RootScreenProps<'Paywall'>) {
+  const { t } = useTranslation();
+  const { isActive, title, detail } = useSubscriptionStatus();
+  if (!isActive) return <PurchaseScreen />;
+  return (
+    <Screen
+      header={<BarHeader leadingIcon="close" />}
+      footer={
+        <>
+          <Banner tone="success" message={`${title} · ${detail}`} />
+          <Button
+            label={t('common.done')}
+            onPress={() => navigation.goBack()}
+          />
+        </>
+      }
+    >
+      <PaywallPitch title={t('subscription.paywall.activeTitle')} />
+    </Screen>
+  );
+}
 
 function getPurchaseLabelKey(offer: Offer | null) {
   if (!offer?.trialDayCount) return 'subscription.paywall.subscribe';
@@ -27,60 +44,13 @@ function getPurchaseLabelKey(offer: Offer | null) {
     : 'subscription.paywall.startTrial';
 }
 
-function Benefits({ title }: { title: string }) {
-  const { t } = useTranslation(undefined, {
-    keyPrefix: 'subscription.paywall',
-  });
-  const store = useServices().platform === 'android' ? 'android' : 'apple';
-  return (
-    <View style={styles.benefits}>
-      <AppText role="heading" variant="title">
-        {title}
-      </AppText>
-      <FeatureRow
-        icon="widgets"
-        title={t(`widgetsTitle.${store}`)}
-        detail={t('widgetsDetail')}
-      />
-      <FeatureRow
-        icon="devices"
-        title={t(`devicesTitle.${store}`)}
-        detail={t(`devicesDetail.${store}`)}
-      />
-    </View>
-  );
-}
-
-export function PaywallScreen({ navigation }: RootScreenProps<'Paywall'>) {
+function PurchaseScreen() {
   const { t } = useTranslation();
-  const { isActive, title, detail } = useSubscriptionStatus();
-  const { offer, isLoading, reloadOffer } = useOffer();
+  const { billing } = useServices();
+  const offerState = useLoadedValue(() => billing.getOffer());
   const { activeRequest, banner, purchase, restore } = useBillingRequests();
-  const isLargeText = useIsStackedLayout();
-
-  const hero = (
-    <WidgetHero>
-      <WidgetPreview family="medium" />
-    </WidgetHero>
-  );
-
-  if (isActive) {
-    return (
-      <Screen
-        header={<BarHeader leadingIcon="close" />}
-        footer={
-          <Button
-            label={t('common.done')}
-            onPress={() => navigation.goBack()}
-          />
-        }
-      >
-        {hero}
-        <Benefits title={t('subscription.paywall.activeTitle')} />
-        <Banner tone="success" message={`${title} · ${detail}`} />
-      </Screen>
-    );
-  }
+  const isShort = useIsShortLayout();
+  const offer = offerState.status === 'loaded' ? offerState.value : null;
 
   const restoreButton = (
     <Button
@@ -92,17 +62,17 @@ export function PaywallScreen({ navigation }: RootScreenProps<'Paywall'>) {
       onPress={restore}
     />
   );
-  // The price stays beside the button, except where large text leaves no room to pin both.
   const purchaseForm = (
     <>
-      {banner && <Banner {...banner} />}
       {offer && <OfferCard offer={offer} />}
-      {isLoading && <Progress label={t('subscription.paywall.loading')} />}
-      {!offer && !isLoading && (
+      {offerState.status === 'loading' && (
+        <Progress label={t('subscription.paywall.loading')} />
+      )}
+      {offerState.status === 'failed' && (
         <Banner
           tone="error"
           message={t('subscription.result.unreachable')}
-          action={{ label: t('common.retry'), onPress: reloadOffer }}
+          action={{ label: t('common.retry'), onPress: offerState.retry }}
         />
       )}
       <Button
@@ -115,18 +85,21 @@ export function PaywallScreen({ navigation }: RootScreenProps<'Paywall'>) {
     </>
   );
 
+  // The form scrolls in a short window. The outcome of a request is always pinned.
   return (
     <Screen
       header={<BarHeader leadingIcon="close" actions={restoreButton} />}
-      footer={!isLargeText && purchaseForm}
+      footer={
+        (banner !== null || !isShort) && (
+          <>
+            {banner && <Banner {...banner} />}
+            {!isShort && purchaseForm}
+          </>
+        )
+      }
     >
-      {hero}
-      <Benefits title={t('subscription.paywall.title')} />
-      {isLargeText && purchaseForm}
+      <PaywallPitch title={t('subscription.paywall.title')} />
+      {isShort && purchaseForm}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  benefits: { gap: spacing.lg, padding: spacing.sm },
-});

@@ -6,7 +6,7 @@ import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { Touchable } from '../../components/Touchable';
 import { sizes, spacing } from '../../theme/metrics';
-import { useIsStackedLayout } from '../../theme/useLayout';
+import { useIsNarrowLayout, useIsStackedLayout } from '../../theme/useLayout';
 import type { ScopeState } from '../../vault/scope';
 import type { DirectoryRowData } from './directoryRows';
 
@@ -35,6 +35,7 @@ export function DirectoryRow({
 }: DirectoryRowProps) {
   const { t } = useTranslation();
   const isStacked = useIsStackedLayout();
+  const isNarrow = useIsNarrowLayout();
   const isRoot = node.path === '';
   const name = isRoot ? t('setup.scope.wholeVault') : node.name;
   const countLabel = t('setup.scope.noteCount', { count: node.noteCount });
@@ -50,7 +51,9 @@ export function DirectoryRow({
         style={[styles.checkbox, { paddingLeft: spacing.lg + indent }]}
       >
         <Checkbox checked={CHECKED_STATES[scopeState]} />
-        <Icon name={isRoot ? 'directoryOpen' : 'directory'} size={20} />
+        {!isNarrow && (
+          <Icon name={isRoot ? 'directoryOpen' : 'directory'} size={20} />
+        )}
         <View style={[styles.text, !isStacked && styles.textRow]}>
           <AppText
             variant={isRoot ? 'bodyStrong' : 'body'}

@@ -1,10 +1,10 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/EmptyState';
 import { Progress } from '../../components/Progress';
 import { Screen } from '../../components/Screen';
 import { BarHeader } from '../../components/ScreenHeader';
-import { formatErrorMessage } from '../../i18n/errorMessages';
+import { useLoadedValue } from '../../components/useLoadedValue';
 import { useAppDispatch } from '../../store/hooks';
 import { loadScopeForm, type ScopeForm } from '../../store/scopeThunks';
 
@@ -16,35 +16,20 @@ export function ScopeLoader({
 }) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const [form, setForm] = useState<ScopeForm | null>(null);
-  const [errorMessage, setErrorMessage] = useState<string | null>(null);
-  const isLoading = form === null && errorMessage === null;
+  const form = useLoadedValue(() => dispatch(loadScopeForm()).unwrap());
 
-  useEffect(() => {
-    if (isLoading) {
-      dispatch(loadScopeForm())
-        .unwrap()
-        .then(setForm, (error: unknown) =>
-          setErrorMessage(formatErrorMessage(error)),
-        );
-    }
-  }, [dispatch, isLoading]);
-
-  if (form !== null) return children(form);
+  if (form.status === 'loaded') return children(form.value);
   return (
     <Screen header={<BarHeader title={t('setup.scope.title')} />}>
-      {errorMessage === null ? (
+      {form.status === 'loading' ? (
         <Progress label={t('setup.scope.loading')} />
       ) : (
         <EmptyState
           icon="warning"
           tone="warning"
           title={t('setup.scope.loadFailed')}
-          message={errorMessage}
-          action={{
-            label: t('common.retry'),
-            onPress: () => setErrorMessage(null),
-          }}
+          message={form.message}
+          action={{ label: t('common.retry'), onPress: form.retry }}
         />
       )}
     </Screen>

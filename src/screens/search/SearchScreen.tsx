@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '../../components/EmptyState';
@@ -19,11 +19,12 @@ import {
 } from '../../store/taskSelectors';
 import { spacing } from '../../theme/metrics';
 
-const SEARCH_DELAY_MS = 150;
+const SEARCH_DELAY_MS = 250;
 
 export function SearchScreen() {
   const { t } = useTranslation();
-  const tasks = useAppSelector(selectAllTasks);
+  // Deferred, so that building the index delays neither the transition nor a tap.
+  const tasks = useDeferredValue(useAppSelector(selectAllTasks), []);
   const context = useAppSelector(selectTaskContext);
   const hasLoadedTasks = useAppSelector(selectHasLoadedTasks);
   const [inputText, setInputText] = useState('');

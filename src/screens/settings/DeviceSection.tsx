@@ -46,6 +46,7 @@ export function DeviceSection() {
         <ListRow
           icon="textSize"
           label={t('settings.textSize')}
+          detail={t('settings.textSizeDetail')}
           control={
             <SegmentedControl
               isCompact

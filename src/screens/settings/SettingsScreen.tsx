@@ -4,7 +4,7 @@ import { ListCard } from '../../components/ListCard';
 import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { TitleHeader } from '../../components/ScreenHeader';
-import { SubscriptionCard } from '../../components/subscription/SubscriptionCard';
+import { SubscriptionCard } from './SubscriptionCard';
 import { DeviceSection } from './DeviceSection';
 import { SubscriptionRows } from './SubscriptionRows';
 import { VaultSection } from './VaultSection';

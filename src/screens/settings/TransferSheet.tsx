@@ -1,16 +1,20 @@
 import { useState, type ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
-import { Divider } from '../../components/Divider';
+import { ListCard } from '../../components/ListCard';
 import { ListRow } from '../../components/ListRow';
 import { Sheet } from '../../components/sheet/Sheet';
 import type { ThunkError } from '../../store/createAppThunk';
 import { useAppDispatch } from '../../store/hooks';
 import { copySettings, pasteSettings } from '../../store/settingsThunks';
 
-function TransferActions() {
+interface TransferSheetProps {
+  isOpen: boolean;
+  onClose: () => void;
+}
+
+export function TransferSheet({ isOpen, onClose }: TransferSheetProps) {
   const { t } = useTranslation(undefined, { keyPrefix: 'settings.transfer' });
   const dispatch = useAppDispatch();
   const [banner, setBanner] = useState<ComponentProps<typeof Banner> | null>(
@@ -35,18 +39,23 @@ function TransferActions() {
   }
 
   return (
-    <>
+    <Sheet
+      isOpen={isOpen}
+      title={t('label')}
+      footer={banner && <Banner {...banner} />}
+      onClose={onClose}
+      onHidden={() => setBanner(null)}
+    >
       <AppText variant="secondary" color="onSurfaceVariant">
         {t('explanation')}
       </AppText>
-      <View>
+      <ListCard isFlush>
         <ListRow
           icon="copy"
           label={t('copy')}
           trailingIcon={null}
           onPress={() => showOutcome(copyToClipboard())}
         />
-        <Divider />
         <ListRow
           icon="paste"
           label={t('paste')}
@@ -54,27 +63,7 @@ function TransferActions() {
           trailingIcon={null}
           onPress={() => showOutcome(pasteFromClipboard())}
         />
-      </View>
-      {banner && <Banner {...banner} />}
-    </>
-  );
-}
-
-export function TransferSheet({
-  isOpen,
-  onClose,
-}: {
-  isOpen: boolean;
-  onClose: () => void;
-}) {
-  const { t } = useTranslation();
-  return (
-    <Sheet
-      isOpen={isOpen}
-      title={t('settings.transfer.label')}
-      onClose={onClose}
-    >
-      <TransferActions />
+      </ListCard>
     </Sheet>
   );
 }

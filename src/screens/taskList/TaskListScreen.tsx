@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
@@ -8,23 +8,20 @@ import { ScanStatus } from '../../components/ScanStatus';
 import { Screen } from '../../components/Screen';
 import { BarHeader } from '../../components/ScreenHeader';
 import { TaskList } from '../../components/task/TaskList';
-import { getTaskDate, isTaskOpen } from '../../core/tasks/taskDate';
-import { getDistinctTasks } from '../../core/views/evaluateView';
-import type { TaskGroup, ViewMatches } from '../../core/views/types';
 import { formatQueryError } from '../../i18n/viewLabels';
 import type { RootScreenProps } from '../../navigation/types';
 import { useAppSelector } from '../../store/hooks';
-import { selectToday } from '../../store/sessionSlice';
 import { selectView } from '../../store/settingsSlice';
 import {
   selectHasLoadedTasks,
   selectViewResult,
 } from '../../store/taskSelectors';
 import { spacing } from '../../theme/metrics';
-import { COMPACT_MAX_FONT_SCALE } from '../../theme/typography';
-import { MissingViewScreen } from '../viewEditor/MissingViewScreen';
+import { MissingViewScreen } from '../../components/view/MissingViewScreen';
+import { TaskCounts } from './TaskCounts';
 
-const NO_GROUPS: TaskGroup[] = [];
+/** The scroll offset at which the title has left the viewport. */
+const TITLE_HIDDEN_OFFSET = 36;
 
 export function TaskListScreen({
   navigation,
@@ -35,6 +32,7 @@ export function TaskListScreen({
   const view = useAppSelector(state => selectView(state, viewId));
   const result = useAppSelector(state => selectViewResult(state, viewId));
   const hasLoadedTasks = useAppSelector(selectHasLoadedTasks);
+  const [isTitleHidden, setIsTitleHidden] = useState(false);
 
   if (!view || !result) return <MissingViewScreen />;
 
@@ -46,20 +44,22 @@ export function TaskListScreen({
     <Screen
       isScrollable={false}
       header={
-        <BarHeader iconActions={<IconButton icon="edit" {...editAction} />} />
+        <BarHeader
+          title={isTitleHidden ? view.name : undefined}
+          iconActions={<IconButton icon="edit" {...editAction} />}
+        />
       }
     >
       <TaskList
         isRefreshable
-        groups={result.ok ? result.groups : NO_GROUPS}
+        groups={result.ok ? result.groups : undefined}
+        onScroll={({ nativeEvent }) =>
+          setIsTitleHidden(nativeEvent.contentOffset.y > TITLE_HIDDEN_OFFSET)
+        }
         header={
           <>
             <View style={styles.title}>
-              <AppText
-                role="heading"
-                variant="title"
-                maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
-              >
+              <AppText role="heading" variant="title">
                 {view.name}
               </AppText>
               {result.ok && hasLoadedTasks && <TaskCounts matches={result} />}
@@ -95,25 +95,6 @@ export function TaskListScreen({
         }
       />
     </Screen>
-  );
-}
-
-function TaskCounts({ matches }: { matches: ViewMatches }) {
-  const { t } = useTranslation();
-  const today = useAppSelector(selectToday);
-  const overdueCount = useMemo(
-    () =>
-      getDistinctTasks(matches.groups).filter(
-        task => isTaskOpen(task) && (getTaskDate(task) ?? today) < today,
-      ).length,
-    [matches, today],
-  );
-  return (
-    <AppText variant="secondary" color="onSurfaceVariant">
-      {t('tasks.count', { count: matches.taskCount })}
-      {overdueCount > 0 &&
-        ` · ${t('tasks.overdueCount', { count: overdueCount })}`}
-    </AppText>
   );
 }
 

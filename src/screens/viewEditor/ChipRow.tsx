@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { CHIP_GAP } from '../../components/Chip';
 import { IconButton } from '../../components/IconButton';
 import { spacing } from '../../theme/metrics';
-
-export const CHIP_GAP = 6;
 
 interface ChipRowProps {
   children: ReactNode;

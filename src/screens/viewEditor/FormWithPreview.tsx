@@ -6,12 +6,10 @@ import { ScanStatus } from '../../components/ScanStatus';
 import { SectionLabel } from '../../components/SectionLabel';
 import { TaskList } from '../../components/task/TaskList';
 import { useScrollProps } from '../../components/useScrollProps';
-import type { TaskGroup, ViewResult } from '../../core/views/types';
+import type { ViewResult } from '../../core/views/types';
 import { useAppSelector } from '../../store/hooks';
 import { selectHasLoadedTasks } from '../../store/taskSelectors';
 import { spacing } from '../../theme/metrics';
-
-const NO_GROUPS: TaskGroup[] = [];
 
 interface FormWithPreviewProps {
   result: ViewResult;
@@ -55,7 +53,7 @@ function Preview({ result, form }: { result: ViewResult; form?: ReactNode }) {
       : t('viewEditor.preview.title');
   return (
     <TaskList
-      groups={result.ok ? result.groups : NO_GROUPS}
+      groups={result.ok ? result.groups : undefined}
       header={
         <>
           {form}

@@ -13,7 +13,7 @@ import { noticeShown } from '../../store/feedbackSlice';
 import { useAppDispatch } from '../../store/hooks';
 import { deleteView, saveView } from '../../store/settingsThunks';
 import { useIsWideLayout } from '../../theme/useLayout';
-import { DeleteViewSheet } from './DeleteViewSheet';
+import { DeleteViewSheet } from '../../components/view/DeleteViewSheet';
 import { DefinitionForm } from './DefinitionForm';
 import { FormWithPreview } from './FormWithPreview';
 import { useViewDraft } from './useViewDraft';
@@ -53,7 +53,7 @@ export function ViewEditor({ initialView, isNew }: ViewEditorProps) {
       saveView({ ...draft.view, name, query: draft.view.query.trim() || null }),
     );
     if (saveView.fulfilled.match(action)) return setStatus('saved');
-    dispatch(noticeShown({ message: action.error.message ?? '' }));
+    dispatch(noticeShown(action.error));
     setStatus('editing');
   }
 

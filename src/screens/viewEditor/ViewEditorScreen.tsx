@@ -3,7 +3,7 @@ import { createView } from '../../core/views/templates';
 import type { RootScreenProps } from '../../navigation/types';
 import { useAppSelector } from '../../store/hooks';
 import { selectView } from '../../store/settingsSlice';
-import { MissingViewScreen } from './MissingViewScreen';
+import { MissingViewScreen } from '../../components/view/MissingViewScreen';
 import { ViewEditor } from './ViewEditor';
 
 export function ViewEditorScreen({ route }: RootScreenProps<'ViewEditor'>) {

@@ -40,6 +40,7 @@ export function NoViews({ action }: { action: ButtonProps }) {
 }
 
 function TemplateRow({ templateId }: { templateId: TemplateId }) {
+  const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const tasks = useAppSelector(selectAllTasks);
   const context = useAppSelector(selectTaskContext);
@@ -61,7 +62,11 @@ function TemplateRow({ templateId }: { templateId: TemplateId }) {
     <ListRow
       icon={TEMPLATE_ICONS[templateId]}
       label={view.name}
-      value={result.ok && hasLoadedTasks ? String(result.taskCount) : undefined}
+      value={
+        result.ok && hasLoadedTasks
+          ? t('tasks.count', { count: result.taskCount })
+          : undefined
+      }
       trailingIcon="add"
       onPress={addView}
     />

@@ -9,7 +9,7 @@ import type { View } from '../../core/views/types';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectViews } from '../../store/settingsSlice';
 import { deleteView, moveView } from '../../store/settingsThunks';
-import { DeleteViewSheet } from '../viewEditor/DeleteViewSheet';
+import { DeleteViewSheet } from '../../components/view/DeleteViewSheet';
 import { ReorderableList } from './reorder/ReorderableList';
 import { ViewCard } from './ViewCard';
 import {

@@ -12,7 +12,6 @@ import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectPhase, selectWelcomeNotice } from '../../store/sessionSlice';
 import { chooseVault } from '../../store/sessionThunks';
 import { spacing } from '../../theme/metrics';
-import { COMPACT_MAX_FONT_SCALE } from '../../theme/typography';
 import { useIsWideLayout } from '../../theme/useLayout';
 import { WelcomeHero } from './WelcomeHero';
 
@@ -60,11 +59,7 @@ export function WelcomeScreen({ navigation }: RootScreenProps<'Welcome'>) {
         </View>
         <WelcomeHero />
         <View style={styles.pitch}>
-          <AppText
-            role="heading"
-            variant="title"
-            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
-          >
+          <AppText role="heading" variant="title">
             {t('setup.welcome.title')}
           </AppText>
           {FEATURE_ICONS.map(icon => (

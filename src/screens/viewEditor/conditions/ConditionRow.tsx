@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
-import { Chip } from '../../../components/Chip';
+import { Chip, CHIP_GAP } from '../../../components/Chip';
 import { FieldError } from '../../../components/FieldError';
 import { isValidIsoDate } from '../../../core/dates/isoDate';
 import { DATE_CONDITION_FIELDS } from '../../../core/views/conditionFilter';
@@ -17,7 +17,7 @@ import { formatDayAndMonth } from '../../../i18n/dateLabels';
 import { formatQueryErrorCause } from '../../../i18n/viewLabels';
 import { useAppSelector } from '../../../store/hooks';
 import { selectToday } from '../../../store/sessionSlice';
-import { CHIP_GAP, ChipRow } from '../ChipRow';
+import { ChipRow } from '../ChipRow';
 import type { ConditionPicker } from './ConditionPickers';
 
 interface ConditionRowProps {

@@ -7,10 +7,12 @@ import { radius, spacing } from '../../../theme/metrics';
 import { typography } from '../../../theme/typography';
 import { createStyleHook, usePalette } from '../../../theme/usePalette';
 
-const LINE_HEIGHT = 26;
-const MINIMUM_LINE_COUNT = 3;
+const FONT_SIZE = 14;
+/** iOS does not centre an input's text in its line, so more leading would misalign the numbers. */
+const LINE_HEIGHT = 22;
+const MINIMUM_LINE_COUNT = 4;
 /** The advance of the monospace font, at 100% text size. */
-const DIGIT_WIDTH = typography.code.fontSize * 0.6;
+const DIGIT_WIDTH = FONT_SIZE * 0.6;
 
 interface QueryInputProps {
   query: string;
@@ -84,6 +86,7 @@ export function QueryInput({
         autoCapitalize="none"
         autoCorrect={false}
         spellCheck={false}
+        smartInsertDelete={false}
         textBreakStrategy="simple"
         style={[styles.input, { marginLeft: gutterWidth, minHeight }]}
       />
@@ -104,11 +107,17 @@ const useStyles = createStyleHook(colors => ({
     borderRadius: radius.badge,
   },
   errorLine: { backgroundColor: colors.errorContainer },
-  lineNumber: { lineHeight: LINE_HEIGHT },
-  lineCopy: { flex: 1, lineHeight: LINE_HEIGHT, opacity: 0 },
+  lineNumber: { fontSize: FONT_SIZE, lineHeight: LINE_HEIGHT },
+  lineCopy: {
+    flex: 1,
+    fontSize: FONT_SIZE,
+    lineHeight: LINE_HEIGHT,
+    opacity: 0,
+  },
   input: {
     ...typography.code,
     zIndex: 1,
+    fontSize: FONT_SIZE,
     lineHeight: LINE_HEIGHT,
     padding: 0,
     paddingTop: 0,

@@ -1,8 +1,8 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { EmptyState } from '../../components/EmptyState';
-import { Screen } from '../../components/Screen';
-import { BarHeader } from '../../components/ScreenHeader';
+import { EmptyState } from '../EmptyState';
+import { Screen } from '../Screen';
+import { BarHeader } from '../ScreenHeader';
 
 /** For a link to a view that has been deleted. */
 export function MissingViewScreen() {

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { ConfirmSheet } from '../../components/sheet/ConfirmSheet';
+import { ConfirmSheet } from '../sheet/ConfirmSheet';
 import type { View } from '../../core/views/types';
 
 interface DeleteViewSheetProps {

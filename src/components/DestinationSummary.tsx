@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { IconTile } from '../../components/IconTile';
-import type { CaptureDestination } from '../../core/capture/types';
-import { formatDestinationDetail } from '../../i18n/captureLabels';
-import { spacing } from '../../theme/metrics';
-import { useIsNarrowLayout } from './useIsNarrowLayout';
+import { AppText } from './AppText';
+import { IconTile } from './IconTile';
+import type { CaptureDestination } from '../core/capture/types';
+import { formatDestinationDetail } from '../i18n/captureLabels';
+import { spacing } from '../theme/metrics';
+import { useIsNarrowLayout } from '../theme/useLayout';
 
 interface DestinationSummaryProps {
   /** `null` if the settings name no valid note. */

@@ -1,11 +1,11 @@
 import { View } from 'react-native';
 import { radius, spacing } from '../../theme/metrics';
 import { createStyleHook } from '../../theme/usePalette';
-import { AppLogo } from '../AppLogo';
-import { AppText } from '../AppText';
-import { Icon } from '../Icon';
-import { Touchable } from '../Touchable';
-import { useSubscriptionStatus } from './useSubscriptionStatus';
+import { AppLogo } from '../../components/AppLogo';
+import { AppText } from '../../components/AppText';
+import { Icon } from '../../components/Icon';
+import { Touchable } from '../../components/Touchable';
+import { useSubscriptionStatus } from '../../components/subscription/useSubscriptionStatus';
 
 export function SubscriptionCard({ onPress }: { onPress: () => void }) {
   const styles = useStyles();

@@ -31,11 +31,14 @@ export function readSetextHeading(
 ): HeadingBlock | null {
   const underline = lines[lineIndex] ?? '';
   if (!UNDERLINE_PATTERN.test(underline)) return null;
+  const text = (lines[lineIndex - 1] ?? '').trim();
+  // Below a table row, the line is a thematic break.
+  if (text.startsWith('|')) return null;
   return {
     kind: 'heading',
     lineIndex: lineIndex - 1,
     endLineIndex: lineIndex + 1,
     level: underline.includes('=') ? 1 : 2,
-    text: (lines[lineIndex - 1] ?? '').trim(),
+    text,
   };
 }

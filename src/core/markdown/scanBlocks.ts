@@ -11,12 +11,12 @@ const LIST_LINE_PATTERN = new RegExp(
   'u',
 );
 /** A line that starts with any other character is paragraph text. */
-const BLOCK_START_CHARACTERS = new Set(' \t\u00A0>-*+0123456789#`~=_$|');
+const BLOCK_START_CHARACTERS = new Set(' \t\u00A0>-*+0123456789#`~=_$');
 const BLANK_OR_THEMATIC_BREAK_PATTERN = /^\s*(?:[-*_]{3,}\s*)?$/;
-const CONTAINER_LINE_PATTERN = /^[\s>|]/;
+const INDENTED_OR_QUOTED_PATTERN = /^[\s>]/;
 
 interface ScanState {
-  /** What a line of text would continue. A container is a list item, a quote or a table. */
+  /** What a line of text would continue. A container is a list item or a quote. */
   openBlock: 'none' | 'paragraph' | 'container';
   isInList: boolean;
 }
@@ -91,7 +91,7 @@ function readBlock(
     state.openBlock = 'none';
     return literalBlock;
   }
-  if (!CONTAINER_LINE_PATTERN.test(line)) return readParagraphLine(state);
+  if (!INDENTED_OR_QUOTED_PATTERN.test(line)) return readParagraphLine(state);
   state.openBlock = 'container';
   return null;
 }

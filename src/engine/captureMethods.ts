@@ -3,12 +3,12 @@ import { previewCapture } from '../core/capture/previewCapture';
 import { createSharedDraft } from '../core/capture/sharedItem';
 import type { CaptureDraft } from '../core/capture/types';
 import { toIsoDate } from '../core/dates/isoDate';
+import { getNoteName } from '../core/views/taskProperties';
 import { t } from '../i18n';
 import {
   formatCaptureProblem,
   formatDestinationDetail,
   getCaptureChips,
-  getNoteName,
   type CaptureChip,
 } from '../i18n/captureLabels';
 import { formatErrorMessage } from '../i18n/errorMessages';
@@ -106,7 +106,7 @@ export async function saveCapture(
   const action = (await ActionRecord.read(appGroupStore, id))?.action;
   if (action?.state === 'applied') {
     const messageKey = action.journal?.templateProblem ?? 'message';
-    const note = getNoteName(action.path);
+    const note = getNoteName(action);
     const message = t(`capture.saved.${messageKey}`, { note });
     return { status: 'saved', message };
   }

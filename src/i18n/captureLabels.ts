@@ -10,8 +10,7 @@ import type {
   TokenKind,
 } from '../core/capture/types';
 import type { IsoDate } from '../core/dates/types';
-import { getBaseName, removeNoteExtension } from '../core/paths';
-import type { Task } from '../core/tasks/types';
+import { getNoteName } from '../core/views/taskProperties';
 import { formatShortDate } from './dateLabels';
 import { t } from './index';
 import { getPriorityLabel } from './taskLabels';
@@ -60,13 +59,9 @@ export function formatCaptureProblem(
   return t(`capture.problems.${problem}`, { maxLength: MAX_CAPTURE_LENGTH });
 }
 
-export function getNoteName(path: Task['path']): string {
-  return removeNoteExtension(getBaseName(path));
-}
-
 /** One line for the Settings row: "Daily note", or the inbox note's name. */
 export function summarizeDestination(settings: CaptureSettings): string {
   return settings.mode === 'daily'
     ? t('capture.destination.daily')
-    : getNoteName(settings.inboxPath);
+    : getNoteName({ path: settings.inboxPath });
 }

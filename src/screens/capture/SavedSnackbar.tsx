@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Snackbar } from '../../components/Snackbar';
-import { getNoteName } from '../../i18n/captureLabels';
+import { getNoteName } from '../../core/views/taskProperties';
 import { selectConfirmedCapture } from '../../store/captureSelectors';
 import { confirmationDismissed } from '../../store/captureSlice';
 import { undoCapture } from '../../store/captureThunks';
@@ -29,7 +29,7 @@ export function SavedSnackbar() {
     <Snackbar
       key={id}
       message={t(`capture.saved.${templateProblem ?? 'message'}`, {
-        note: getNoteName(path),
+        note: getNoteName({ path }),
       })}
       actions={[
         {

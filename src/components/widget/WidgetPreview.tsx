@@ -16,10 +16,20 @@ export function WidgetPreview({ family }: { family: WidgetFamily }) {
   const context = useAppSelector(selectTaskContext);
   const prefs = useAppSelector(selectDevicePrefs);
   const { width, height } = WIDGET_SIZES[family];
-  const model = useMemo(
-    () => createPreviewModel({ family, height, views, tasks, context, prefs }),
-    [family, height, views, tasks, context, prefs],
-  );
+  const model = useMemo(() => {
+    // Only a large widget shows group headings, so its preview prefers a view that has them.
+    const groupedView =
+      family === 'large' && views.find(view => view.groupBy !== null);
+    const previewViews = groupedView ? [groupedView, ...views] : views;
+    return createPreviewModel({
+      family,
+      height,
+      views: previewViews,
+      tasks,
+      context,
+      prefs,
+    });
+  }, [family, height, views, tasks, context, prefs]);
   return (
     <View style={[styles.frame, { width }]}>
       <WidgetView model={model} width="100%" height={height} />

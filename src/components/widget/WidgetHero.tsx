@@ -2,13 +2,22 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { radius, spacing } from '../../theme/metrics';
 import { createStyleHook } from '../../theme/usePalette';
+import { WIDGET_SIZES } from './widgetSizes';
+
+interface WidgetHeroProps {
+  children: ReactNode;
+  /** Lets the content exceed the width of a phone's widget. */
+  isWide?: boolean;
+}
 
 /** The tonal panel behind a widget illustration. */
-export function WidgetHero({ children }: { children: ReactNode }) {
+export function WidgetHero({ children, isWide = false }: WidgetHeroProps) {
   const styles = useStyles();
   return (
     <View style={styles.hero}>
-      <View style={styles.content}>{children}</View>
+      <View style={[styles.content, !isWide && styles.phoneWidth]}>
+        {children}
+      </View>
     </View>
   );
 }
@@ -20,5 +29,6 @@ const useStyles = createStyleHook(colors => ({
     borderRadius: radius.sheet,
     backgroundColor: colors.primaryContainer,
   },
-  content: { width: '100%', maxWidth: 364, gap: spacing.md },
+  content: { width: '100%', gap: spacing.md },
+  phoneWidth: { maxWidth: WIDGET_SIZES.medium.width },
 }));

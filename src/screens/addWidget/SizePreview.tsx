@@ -5,6 +5,7 @@ import { WidgetHero } from '../../components/widget/WidgetHero';
 import { WidgetPreview } from '../../components/widget/WidgetPreview';
 import { darkColors } from '../../theme/colors';
 import { radius, spacing } from '../../theme/metrics';
+import { useIsWideLayout } from '../../theme/useLayout';
 
 export const SIZE_OPTIONS = [
   'small',
@@ -17,11 +18,14 @@ export type SizeOption = (typeof SIZE_OPTIONS)[number];
 
 export function SizePreview({ size }: { size: SizeOption }) {
   const { t } = useTranslation();
+  const isWide = useIsWideLayout();
   if (size !== 'lockScreen') {
     return (
-      <WidgetHero>
+      <WidgetHero isWide>
         <WidgetPreview
-          family={size === 'extraLarge' ? 'extraLargePortrait' : size}
+          family={
+            size === 'extraLarge' && !isWide ? 'extraLargePortrait' : size
+          }
         />
       </WidgetHero>
     );

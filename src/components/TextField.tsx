@@ -148,7 +148,6 @@ const useStyles = createStyleHook(colors => ({
   },
   codeInput: {
     fontFamily: typography.code.fontFamily,
-    fontVariant: typography.code.fontVariant,
     fontSize: 15,
   },
   clearButton: { marginRight: -spacing.md, marginVertical: -BORDER_WIDTH },

@@ -20,12 +20,7 @@ export const typography = {
   caption: { fontFamily: fonts.regular, fontSize: 13, lineHeight: 18 },
   captionStrong: { fontFamily: fonts.semibold, fontSize: 13, lineHeight: 18 },
   badge: { fontFamily: fonts.semibold, fontSize: 12, lineHeight: 16 },
-  code: {
-    fontFamily: fonts.monospace,
-    fontSize: 13,
-    lineHeight: 21,
-    fontVariant: ['no-common-ligatures', 'no-contextual'],
-  },
+  code: { fontFamily: fonts.monospace, fontSize: 13, lineHeight: 21 },
 } satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof typography;

@@ -15,6 +15,8 @@ import {
   MEDIUM_WIDGET,
 } from '../../../test/createAndroidLauncher';
 
+jest.useFakeTimers();
+
 const FILES = { 'Home.md': '- [ ] Pay rent 📅 2027-01-12\n' };
 
 async function renderScreen(launcher, widget = MEDIUM_WIDGET) {

@@ -25,9 +25,8 @@ export const subscription = {
       android: 'Android phones and tablets',
     },
     devicesDetail: {
-      apple: 'One subscription covers every device on your Apple Account.',
-      android:
-        'One subscription covers every Android device on your Google Account.',
+      apple: 'One subscription for your Apple Account.',
+      android: 'One subscription for your Google Account.',
     },
     planName: 'Checkline Widgets',
     price: '{{price}} a year',

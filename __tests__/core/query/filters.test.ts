@@ -170,3 +170,13 @@ describe('vault settings', () => {
     ).toEqual([]);
   });
 });
+
+describe('curly and straight quotation marks', () => {
+  testQueries(
+    ["- [ ] a Friday's", '- [ ] b Friday’s', '- [ ] c Fridays'],
+    [
+      ["description includes Friday's", ['a', 'b']],
+      ['description includes Friday’s', ['a', 'b']],
+    ],
+  );
+});

@@ -27,6 +27,11 @@ export function isAscii(text: string): boolean {
   return !NON_ASCII_PATTERN.test(text);
 }
 
+/** The iOS keyboard types curly quotation marks, and a desktop editor straight ones. */
+export function straightenQuotes(text: string): string {
+  return text.replace(/[‘’]/g, "'").replace(/[“”]/g, '"');
+}
+
 /** Removes the differences of letter case and accents. */
 export function foldText(text: string): string {
   if (isAscii(text)) return text.toLowerCase();

@@ -1,6 +1,6 @@
 import type { IsoDate } from '../dates/types';
 import { PRIORITIES, type Priority, type Task } from '../tasks/types';
-import { isAscii } from './collation';
+import { isAscii, straightenQuotes } from './collation';
 import type { TaskFilter } from './CompiledView';
 
 /** Both ends are inclusive. */
@@ -71,16 +71,22 @@ export function createPriorityFilter(
   return task => priorities.includes(task.priority);
 }
 
+function normalizeText(text: string): string {
+  return straightenQuotes(text.normalize().toLowerCase());
+}
+
 /**
  * Returns a predicate that calls `compare` with a text and `pattern`, both in
- * lower case and in one Unicode form. macOS stores file names decomposed.
+ * lower case, in one Unicode form and with straight quotation marks. macOS
+ * stores file names decomposed.
  */
 export function createTextMatcher(
   pattern: string,
   compare = (text: string, part: string) => text.includes(part),
 ): (text: string) => boolean {
-  const normalizedPattern = pattern.normalize().toLowerCase();
-  return isAscii(pattern)
+  const normalizedPattern = normalizeText(pattern);
+  const needsOnlyLowerCase = isAscii(pattern) && !/['"]/.test(pattern);
+  return needsOnlyLowerCase
     ? text => compare(text.toLowerCase(), normalizedPattern)
-    : text => compare(text.normalize().toLowerCase(), normalizedPattern);
+    : text => compare(normalizeText(text), normalizedPattern);
 }

@@ -1,14 +1,13 @@
 import { removeNoteExtension } from '../paths';
 import type { Task, TaskContext } from '../tasks/types';
-import { foldText } from './collation';
+import { foldText, straightenQuotes } from './collation';
 import { sortTasks } from './orderTasks';
 import { createDefaultSortKeys } from './sortKeys';
 
 export type SearchIndex = readonly { task: Task; foldedText: string }[];
 
-/** Also straightens quotation marks, which the iOS keyboard types as curly ones. */
 export function foldSearchText(text: string): string {
-  return foldText(text).replace(/[‘’]/g, "'").replace(/[“”]/g, '"');
+  return straightenQuotes(foldText(text));
 }
 
 /** Folds each task's text once, instead of once for each search. */

@@ -151,3 +151,14 @@ test('a widget draws when the device is out of storage', async () => {
     'Call bank',
   ]);
 });
+
+test('a request leaves a vault above maxNoteCount for the app to scan', async () => {
+  const widgets = await createTestWidgets({
+    files: { 'First.md': '', 'Second.md': '' },
+  });
+  widgets.environment.scanLimits = { timeoutMs: 3_000, maxNoteCount: 1 };
+  widgets.vaultFs.setContent('First.md', '- [ ] Pay rent 📅 2027-01-12\n');
+  widgets.clock.advanceTime(SCAN_DELAY_MS);
+
+  expect((await widgets.getPane()).title).toBe('All done');
+});

@@ -1,15 +1,20 @@
 import * as z from 'zod/mini';
+import { readIndexManifest } from '../vault/index/manifest';
 import { refreshIndex } from '../vault/index/refreshIndex';
 import { refreshConfig } from '../vault/settings/vaultConfig';
 import type { Vault } from '../vault/VaultFs';
 import { readJsonEntry, writeCacheEntry } from './jsonEntry';
-import type { WidgetEnvironment } from './WidgetEnvironment';
+import type { ScanLimits, WidgetEnvironment } from './WidgetEnvironment';
 
 const LAST_ACTIVITY_KEY = 'widgets/last-activity.json';
 
 /** The reloads that follow a tap, a scan or a change in the app use the cache. */
 export const SCAN_DELAY_MS = 2_000;
-const SCAN_TIMEOUT_MS = 3_000;
+/** Listing many more notes exceeds the 30 MB at which iOS ends a widget extension. */
+const DEFAULT_SCAN_LIMITS: ScanLimits = {
+  timeoutMs: 3_000,
+  maxNoteCount: 10_000,
+};
 
 export function postponeScan({
   appGroupStore,
@@ -35,13 +40,15 @@ export async function isScanDue({
  * that reaches the timeout keeps its progress for the next one.
  */
 export async function scanVault(
-  { appGroupStore, clock, scanTimeoutMs = SCAN_TIMEOUT_MS }: WidgetEnvironment,
+  { appGroupStore, clock, scanLimits = DEFAULT_SCAN_LIMITS }: WidgetEnvironment,
   vault: Vault,
 ): Promise<void> {
-  const deadline = clock.getTime() + scanTimeoutMs;
+  const deadline = clock.getTime() + scanLimits.timeoutMs;
   const environment = { vault, appGroupStore, clock };
   const config = await refreshConfig(environment);
   if (config === null) return;
+  const manifest = await readIndexManifest(appGroupStore, config);
+  if (manifest && manifest.noteCount > scanLimits.maxNoteCount) return;
   await refreshIndex(environment, config, {
     shouldStop: () => clock.getTime() >= deadline,
   });

@@ -21,7 +21,7 @@ import {
  * The Storage Access Framework can take longer to list a large vault than the
  * default timeout of a scan. A headless task ends after 30 seconds.
  */
-const SCAN_TIMEOUT_MS = 20_000;
+const SCAN_LIMITS = { timeoutMs: 20_000, maxNoteCount: Infinity };
 
 /** The launcher and system services that widgets use. */
 export interface WidgetHost {
@@ -89,7 +89,7 @@ export function createWidgetController(
   function refreshCache(widget: WidgetInstance): Promise<void> {
     return requestScan(async () => {
       await getTimeline(
-        { ...environment, scanTimeoutMs: SCAN_TIMEOUT_MS },
+        { ...environment, scanLimits: SCAN_LIMITS },
         await readWidgetRequest(appGroupStore, widget),
       );
     });

@@ -25,6 +25,7 @@ const manifestSchema = z.object({
   shardVersions: shardNumbersSchema,
   /** Identifies the scope of the last full scan. */
   scopeHash: z.string(),
+  noteCount: z.number(),
   directoryProblems: z.array(z.custom<VaultProblem>()),
 });
 
@@ -67,7 +68,10 @@ interface ManifestUpdate {
   signature: string;
   versionsByShard: Map<number, number>;
   /** Present after a full scan, which alone can create the manifest. */
-  fullScan?: Pick<IndexManifest, 'scopeHash' | 'directoryProblems'>;
+  fullScan?: Pick<
+    IndexManifest,
+    'scopeHash' | 'noteCount' | 'directoryProblems'
+  >;
 }
 
 /** Records shard versions. Resolves to whether the manifest changed. */
@@ -92,6 +96,7 @@ export async function updateManifest(
       revision: stored?.revision ?? clock.getTime(),
       shardVersions,
       scopeHash: scan.scopeHash,
+      noteCount: scan.noteCount,
       directoryProblems: scan.directoryProblems,
     };
     if (JSON.stringify(manifest) === content) return { content: null };

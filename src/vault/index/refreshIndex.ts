@@ -102,7 +102,11 @@ export async function refreshIndex(
     versionsByShard,
     fullScan:
       isComplete && paths === null
-        ? { scopeHash, directoryProblems: listing.problems }
+        ? {
+            scopeHash,
+            noteCount: listing.notes.length,
+            directoryProblems: listing.problems,
+          }
         : undefined,
   });
   return { isComplete, hasChanged };

@@ -31,12 +31,10 @@ function createBilling(entitlement: Entitlement) {
     getOffer: jest
       .fn()
       .mockResolvedValue({ displayPrice: '$9.99', trialDayCount: 7 }),
-    purchase: jest
-      .fn()
-      .mockResolvedValue({
-        status: 'purchased',
-        entitlement: TRIAL_ENTITLEMENT,
-      }),
+    purchase: jest.fn().mockResolvedValue({
+      status: 'purchased',
+      entitlement: TRIAL_ENTITLEMENT,
+    }),
     restore: jest.fn().mockResolvedValue(entitlement),
     currentEntitlement: jest.fn().mockResolvedValue(entitlement),
     openSubscriptionManagement: jest.fn().mockResolvedValue(undefined),

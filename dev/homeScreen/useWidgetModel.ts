@@ -11,7 +11,7 @@ import { browserAppGroupStore } from '../services/browserAppGroupStore';
 import { emitEvent, subscribeToEvent } from '../services/previewEvents';
 import { serverVaultPicker } from '../services/serverVaultPicker';
 
-export const widgetEnvironment: WidgetEnvironment = {
+const widgetEnvironment: WidgetEnvironment = {
   appGroupStore: browserAppGroupStore,
   clock: { getTime: Date.now },
   getVaultAccess: () => serverVaultPicker.restoreVault(),

@@ -74,9 +74,10 @@ function describeDate(task: DatedTask, today: IsoDate): string[] {
 export function describeTask(
   task: DatedTask & Pick<Task, 'text' | 'priority' | 'recurrence'>,
   today: IsoDate,
+  title = getTaskTitle(task),
 ): string {
   return [
-    getTaskTitle(task),
+    title,
     task.status !== 'todo' && getStatusLabel(task.status),
     ...describeDate(task, today),
     task.priority !== 'none' &&

@@ -68,7 +68,7 @@ const TaskRowContent = memo(function TaskRowContent({
         onPress={() => !isPending && toggleTask(task)}
       />
       <Touchable
-        aria-label={describeTask(task, today)}
+        aria-label={describeTask(task, today, text)}
         accessibilityHint={t('tasks.rowHint')}
         disabled={isPending}
         onPress={() => openActionSheet(task)}

@@ -63,14 +63,13 @@ export function createTaskRow(
   badge: WidgetBadge | null,
 ): WidgetRow {
   const { task, targetTask } = row;
-  const title = getTaskTitle(task);
-  const text = truncateLabel(title);
+  const text = getRowText(task);
   const reference = targetTask && createRowReference(targetTask, revision);
   return {
     kind: 'task',
     id: `${row.groupKey}/${row.taskKey}`,
     text,
-    accessibilityLabel: text + describeTask(task, today).slice(title.length),
+    accessibilityLabel: describeTask(task, today, text),
     status: task.status,
     circleTone: getPriorityTone(task.priority),
     isQueued: row.isQueued,

@@ -22,6 +22,15 @@ export default defineConfig({
   expect: { timeout: 15_000 },
   workers: 1,
   reporter: 'list',
+  // Chromium can drop the event of a colour scheme change that coincides with a render.
+  projects: [
+    { name: 'light' },
+    {
+      name: 'dark',
+      testMatch: 'accessibility.spec.ts',
+      use: { colorScheme: 'dark' },
+    },
+  ],
   use: {
     actionTimeout: 60_000,
     viewport: { width: 390, height: 844 },

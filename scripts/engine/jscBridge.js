@@ -1,6 +1,6 @@
 // Runs inside the `jsc` shell, which cannot list directories. It forwards each
 // host call to jscEngine.mjs as one JSON line and blocks on the reply.
-/* global readline, readFile, writeFile, print, load, drainMicrotasks, ChecklineEngine */
+/* global readline, readFile, writeFile, print, load, preciseTime, drainMicrotasks, ChecklineEngine */
 
 function exchangeMessage(message) {
   print(JSON.stringify(message));
@@ -18,9 +18,14 @@ function encodeParameter(value, index) {
   return { textPath };
 }
 
+/** Time spent in the pipe, which a native host does not have. */
+let pipeDurationMs = 0;
+
 function callHost(name, values) {
   const parameters = values.map(encodeParameter);
+  const startTime = preciseTime();
   const reply = exchangeMessage({ hostCall: { name, parameters } });
+  pipeDurationMs += (preciseTime() - startTime) * 1000 - reply.hostDurationMs;
   if (reply.error) throw Object.assign(new Error(), reply.error);
   return reply.textPath ? readFile(reply.textPath) : reply.value;
 }
@@ -44,5 +49,5 @@ while (command.kind !== 'exit') {
     result = ChecklineEngine.call(command.method, command.parametersJson);
     drainMicrotasks();
   }
-  command = exchangeMessage({ result });
+  command = exchangeMessage({ result: { ...result, pipeDurationMs } });
 }

@@ -25,13 +25,19 @@ function decodeParameter({ value, textPath }) {
 }
 
 function answerHostCall(host, { name, parameters }, textPath) {
+  const startTime = performance.now();
   try {
     const value = host[name](...parameters.map(decodeParameter));
-    if (typeof value !== 'string' || value.length < 1024) return { value };
+    const hostDurationMs = performance.now() - startTime;
+    if (typeof value !== 'string' || value.length < 1024)
+      return { value, hostDurationMs };
     writeFileSync(textPath, value);
-    return { textPath };
+    return { textPath, hostDurationMs };
   } catch ({ code, message }) {
-    return { error: { code, message } };
+    return {
+      error: { code, message },
+      hostDurationMs: performance.now() - startTime,
+    };
   }
 }
 
@@ -68,9 +74,12 @@ export async function startJscEngine(host) {
     }
   }
 
-  function runCommand(command) {
+  let pipeDurationMs = 0;
+  async function runCommand(command) {
     sendMessage(command);
-    return receiveResult();
+    const result = await receiveResult();
+    pipeDurationMs = result.pipeDurationMs;
+    return result;
   }
 
   await receiveResult();
@@ -87,6 +96,7 @@ export async function startJscEngine(host) {
       }
       return JSON.parse(resultJson);
     },
+    getPipeDurationMs: () => pipeDurationMs,
     getPeakMemoryBytes: () => readPeakMemoryBytes(child.pid),
     stop() {
       sendMessage({ kind: 'exit' });

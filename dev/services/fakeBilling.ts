@@ -28,9 +28,11 @@ function isEligibleForTrial(): boolean {
   return getScenarioValue('subscription') === 'none';
 }
 
-async function waitForStore(): Promise<void> {
+async function waitForStore(
+  responseDelayMs = RESPONSE_DELAY_MS,
+): Promise<void> {
   const isTimeout = getScenarioValue('storeResponse') === 'timeout';
-  const delayMs = isTimeout ? TIMEOUT_MS : RESPONSE_DELAY_MS;
+  const delayMs = isTimeout ? TIMEOUT_MS : responseDelayMs;
   await new Promise(resolve => setTimeout(resolve, delayMs));
   if (isTimeout) throw new BillingError('unreachable');
 }
@@ -62,7 +64,8 @@ export const fakeBilling: Billing = {
     return getSimulatedEntitlement();
   },
   async currentEntitlement() {
-    await waitForStore();
+    // Both stores answer this from a cache on the device.
+    await waitForStore(0);
     return getSimulatedEntitlement();
   },
   openSubscriptionManagement() {

@@ -40,17 +40,20 @@ for (const platform of ['ios', 'android']) {
     `The ${platform} release bundle contains development or test code`,
   );
 
-  execFileSync(
-    'node_modules/hermes-compiler/hermesc/linux64-bin/hermesc',
-    [
-      '-emit-binary',
-      '-w',
-      '-out',
-      `${OUTPUT_DIRECTORY}/${platform}.hbc`,
-      bundlePath,
-    ],
-    { stdio: 'inherit' },
-  );
+  // hermes-compiler ships no Linux binary for Arm.
+  if (process.arch === 'x64') {
+    execFileSync(
+      'node_modules/hermes-compiler/hermesc/linux64-bin/hermesc',
+      [
+        '-emit-binary',
+        '-w',
+        '-out',
+        `${OUTPUT_DIRECTORY}/${platform}.hbc`,
+        bundlePath,
+      ],
+      { stdio: 'inherit' },
+    );
+  }
   console.log(
     `${platform}: ${sourcePaths.length} modules, none from development or tests`,
   );

@@ -1,4 +1,8 @@
-import { MONTH_NAMES, WEEKDAY_NAMES } from '../dates/calendarNames';
+import {
+  findNameIndex,
+  MONTH_NAMES,
+  WEEKDAY_NAMES,
+} from '../dates/calendarNames';
 import {
   addDays,
   addMonths,
@@ -43,11 +47,6 @@ export const WORD_END = String.raw`(?=[,.!?:;]*(?:\s|$))`;
 
 /** "15 jan" or "jan 15". */
 export const DAY_OF_YEAR = String.raw`(?:${DAY}\s+(?:of\s+)?${MONTH}|${MONTH}\s+${DAY})${WORD_END}`;
-
-function findNameIndex(names: readonly string[], word = ''): number {
-  const prefix = word.slice(0, 3).toLowerCase();
-  return names.findIndex(name => name.toLowerCase().startsWith(prefix));
-}
 
 /** The first day with the weekday `name` on or after `firstDate`. */
 function getWeekdayDate(name: string | undefined, firstDate: IsoDate): IsoDate {

@@ -10,12 +10,9 @@ import {
   MONTH_NAMES,
   WEEKDAY_NAMES,
 } from '../dates/calendarNames';
+import { padNumber } from '../dates/isoDate';
 
 export type Formatter = (date: Date) => string | number;
-
-function padNumber(value: number, length = 2): string {
-  return String(value).padStart(length, '0');
-}
 
 function getMonthName(date: Date): string {
   return MONTH_NAMES[date.getMonth()] ?? '';

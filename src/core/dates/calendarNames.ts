@@ -26,6 +26,12 @@ export const MONTH_NAMES = [
   'December',
 ] as const;
 
+/** The index in `names` of the name that starts like `word`, by up to three letters. */
+export function findNameIndex(names: readonly string[], word = ''): number {
+  const prefix = word.slice(0, 3).toLowerCase();
+  return names.findIndex(name => name.toLowerCase().startsWith(prefix));
+}
+
 const ORDINAL_SUFFIXES = ['th', 'st', 'nd', 'rd'];
 
 /** "1st", "12th", "23rd". */

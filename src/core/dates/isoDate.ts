@@ -19,13 +19,13 @@ export function getDateParts(date: IsoDate): DateParts {
   };
 }
 
-function padNumber(value: number, length: number): string {
+export function padNumber(value: number, length = 2): string {
   return String(value).padStart(length, '0');
 }
 
 /** Does not validate: pass the result to `isValidIsoDate` if the parts are input. */
 export function createIsoDate({ year, month, day }: DateParts): IsoDate {
-  return `${padNumber(year, 4)}-${padNumber(month, 2)}-${padNumber(day, 2)}`;
+  return `${padNumber(year, 4)}-${padNumber(month)}-${padNumber(day)}`;
 }
 
 /** The date in the device's time zone at `time`, in epoch milliseconds. */

@@ -1,4 +1,8 @@
-import { MONTH_NAMES, WEEKDAY_NAMES } from '../dates/calendarNames';
+import {
+  findNameIndex,
+  MONTH_NAMES,
+  WEEKDAY_NAMES,
+} from '../dates/calendarNames';
 import type { MonthDay, RecurrenceRule } from './types';
 
 const WEEKDAY = String.raw`(?:mo(?:n(?:days?)?)?|tu(?:e(?:s(?:days?)?)?)?|we(?:d(?:nesdays?)?)?|th(?:u(?:r(?:s(?:days?)?)?)?)?|fr(?:i(?:days?)?)?|sa(?:t(?:urdays?)?)?|su(?:n(?:days?)?)?)\b`;
@@ -50,12 +54,6 @@ function splitList(list: string | undefined): string[] {
       ?.split(/,|\band\b/)
       .map(item => item.trim())
       .filter(Boolean) ?? []
-  );
-}
-
-function findNameIndex(names: readonly string[], word: string): number {
-  return names.findIndex(name =>
-    name.toLowerCase().startsWith(word.slice(0, 3)),
   );
 }
 

@@ -1,7 +1,7 @@
 import { getStartOfDayTime } from '../core/dates/isoDate';
 import type { Task, TaskContext } from '../core/tasks/types';
 import { compileView } from '../core/views/compileView';
-import { evaluateView } from '../core/views/evaluateView';
+import { findMatches } from '../core/views/evaluateView';
 import type { View } from '../core/views/types';
 import { createDueView } from './dueView';
 import {
@@ -29,8 +29,7 @@ function evaluateContent(
 ): ViewContent {
   const compiled = compileView(view, context);
   if (!compiled.ok) return { status: 'invalid', errors: compiled.errors };
-  const result = evaluateView(view, tasks, context);
-  if (!result.ok) return { status: 'invalid', errors: result.errors };
+  const result = findMatches(compiled.compiledView, tasks);
   const day = {
     date: context.today,
     compiledView: compiled.compiledView,

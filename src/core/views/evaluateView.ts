@@ -27,6 +27,17 @@ export function arrangeTasks(
   return { taskCount: countedTasks.length, groups };
 }
 
+export function findMatches(
+  compiledView: CompiledView,
+  tasks: readonly Task[],
+): ViewMatches {
+  const { filter, needsDependencies } = compiledView;
+  const dependencies = createDependencyIndex();
+  if (needsDependencies) addDependencies(dependencies, tasks);
+  const matchingTasks = tasks.filter(task => filter(task, dependencies));
+  return arrangeTasks(compiledView, matchingTasks);
+}
+
 export function evaluateView(
   view: View,
   tasks: readonly Task[],
@@ -34,9 +45,5 @@ export function evaluateView(
 ): ViewResult {
   const result = compileView(view, context);
   if (!result.ok) return result;
-  const { filter, needsDependencies } = result.compiledView;
-  const dependencies = createDependencyIndex();
-  if (needsDependencies) addDependencies(dependencies, tasks);
-  const matchingTasks = tasks.filter(task => filter(task, dependencies));
-  return { ok: true, ...arrangeTasks(result.compiledView, matchingTasks) };
+  return { ok: true, ...findMatches(result.compiledView, tasks) };
 }
